@@ -1,0 +1,54 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// Each layer may import only from the layers listed before it.
+const layers = ['content', 'rules', 'language', 'theme', 'device', 'state', 'components', 'screens'];
+const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+const heavyBarrels = ['zod', 'date-fns', '@expo/vector-icons'].map((name) => ({
+  name,
+  message: 'Import the one module that is needed: the whole package slows the start.',
+}));
+const frameworks = { regex: '^(react|redux|@reduxjs|expo|@expo|i18next)', message: 'Keep this layer pure.' };
+const browserOnly = ['window', 'document', 'localStorage', 'navigator'];
+const network = ['fetch', 'XMLHttpRequest', 'WebSocket'];
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'dist-native', 'android', 'ios', '.expo', 'test-results', 'src/content/generated'] },
+  expo,
+  {
+    files: ['{src,tools}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/ban-ts-comment': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: layers.slice(0, -1).map((layer, index) => ({
+            target: `src/${layer}`,
+            from: [...layers.slice(index + 1), 'navigation'].map((above) => `src/${above}`),
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': ['error', { paths: heavyBarrels }],
+      'no-restricted-globals': ['error', ...network, ...browserOnly],
+    },
+  },
+  { files: ['src/**/*.web.{ts,tsx}'], rules: { 'no-restricted-globals': ['error', ...network] } },
+  {
+    files: ['src/{rules,content}/**/*.ts'],
+    ignores: tests,
+    rules: { 'no-restricted-imports': ['error', { paths: heavyBarrels, patterns: [frameworks] }] },
+  },
+  { files: [...tests, '*.js'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+]);
