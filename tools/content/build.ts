@@ -1,0 +1,11 @@
+// `npm run content`: builds what src/content/generated lacks.
+import { mushafStep } from '../mushaf/step';
+import { runStep, type Step } from './step';
+
+const steps: readonly Step[] = [mushafStep];
+
+async function build(): Promise<void> {
+  for (const step of steps) await runStep(step);
+}
+
+void build();
