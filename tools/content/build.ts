@@ -1,8 +1,9 @@
 // `npm run content`: builds what src/content/generated lacks.
 import { mushafStep } from '../mushaf/step';
 import { runStep, type Step } from './step';
+import { versesStep } from './verses';
 
-const steps: readonly Step[] = [mushafStep];
+const steps: readonly Step[] = [versesStep, mushafStep];
 
 async function build(): Promise<void> {
   for (const step of steps) await runStep(step);
