@@ -30,7 +30,7 @@ module.exports = defineConfig([
         {
           zones: layers.slice(0, -1).map((layer, index) => ({
             target: `src/${layer}`,
-            from: [...layers.slice(index + 1), 'navigation'].map((above) => `src/${above}`),
+            from: [...layers.slice(index + 1), 'navigation', 'shell'].map((above) => `src/${above}`),
           })),
         },
       ],
@@ -50,5 +50,8 @@ module.exports = defineConfig([
     ignores: tests,
     rules: { 'no-restricted-imports': ['error', { paths: heavyBarrels, patterns: [frameworks] }] },
   },
-  { files: [...tests, '*.js'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  {
+    files: [...tests, '*.js'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node, setTimeZone: 'readonly' } },
+  },
 ]);

@@ -17,6 +17,7 @@ const transformIgnorePatterns = [`/node_modules/(?!${shipsUntransformed.join('|'
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/test/phoneEnvironment.js',
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns,
@@ -29,7 +30,7 @@ module.exports = {
     phone('android'),
     {
       displayName: 'logic',
-      testEnvironment: '<rootDir>/test/zoneEnvironment.js',
+      testEnvironment: '<rootDir>/test/logicEnvironment.js',
       testMatch: ['<rootDir>/{src,tools}/**/*.test.ts'],
       setupFiles: ['<rootDir>/test/seedProperties.ts'],
       transformIgnorePatterns,

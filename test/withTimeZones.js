@@ -1,8 +1,6 @@
-const { TestEnvironment } = require('jest-environment-node');
-
 // A test's own process.env is a copy, so only the environment can really change the time zone.
-const withTimeZones = (Base) =>
-  class extends Base {
+module.exports = (Environment) =>
+  class extends Environment {
     async setup() {
       await super.setup();
       this.global.setTimeZone = (zone) => {
@@ -11,5 +9,3 @@ const withTimeZones = (Base) =>
       this.global.setTimeZone('Asia/Riyadh');
     }
   };
-
-module.exports = withTimeZones(TestEnvironment);

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLanguage } from '../language/LanguageProvider';
+import { space, TOUCH_TARGET } from '../theme/metrics';
+import { SurfaceContext, themedStyles } from '../theme/theme';
+import { AppText } from './AppText';
+import { arrows } from './Icon';
+import { IconButton } from './IconButton';
+import { layout } from './layout';
+
+export interface HeaderProps {
+  readonly title: ReactNode;
+  /** Shows the back arrow. */
+  readonly goesBack?: boolean;
+  /** Stands at the end of the title's row. */
+  readonly action?: ReactNode;
+  /** Stands under the title, such as folder tabs. */
+  readonly underTitle?: ReactNode;
+}
+
+export function Header({ title, goesBack = false, action, underTitle }: HeaderProps): ReactElement {
+  const { t } = useLanguage();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const sideInset = Math.max(insets.left, insets.right);
+  return (
+    <SurfaceContext value="header">
+      <View style={[styles.header, { paddingTop: insets.top, paddingHorizontal: sideInset }]}>
+        <View style={styles.titleRow}>
+          <View style={styles.side}>
+            {goesBack && (
+              <IconButton
+                icon={arrows.back}
+                label={t('common.back')}
+                testID="back"
+                onPress={() => navigation.goBack()}
+              />
+            )}
+          </View>
+          <View style={layout.fill}>
+            {typeof title === 'string' ? (
+              <AppText type="title" role="heading" centred>
+                {title}
+              </AppText>
+            ) : (
+              title
+            )}
+          </View>
+          <View style={styles.side}>{action}</View>
+        </View>
+        {underTitle}
+      </View>
+    </SurfaceContext>
+  );
+}
+
+const useStyles = themedStyles((_surface, palette) => ({
+  header: { backgroundColor: palette.header.background },
+  titleRow: { flexDirection: 'row', alignItems: 'center', minHeight: 64, paddingHorizontal: space.s },
+  side: { minWidth: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
+}));

@@ -1,0 +1,80 @@
+import type { TFunction } from 'i18next';
+
+import { type CalendarName, dateIn, type Month, otherCalendar } from '../rules/calendars';
+import { type Day, daysBetween, weekdayOf } from '../rules/days';
+import { inNumerals, type Numerals } from './numerals';
+import { dates } from './strings/common';
+
+type Unit = 'pages' | 'days' | 'ayahs' | 'hours' | 'minutes';
+
+/** Writes every number, date and time that the app shows. */
+export interface Formatter {
+  number(value: number): string;
+  /** A built-in text that holds Western digits, such as a hadith's number. */
+  digits(text: string): string;
+  /** A share from 0 to 1, as a whole percentage. */
+  percent(share: number): string;
+  /** «٣ صفحات». Pass "oblique" after a preposition or a verb. */
+  count(unit: Unit, count: number, grammaticalCase?: 'oblique'): string;
+  /** «الصباح والمساء والنوم». */
+  list(items: readonly string[]): string;
+  /** Takes 0 for Saturday. */
+  weekday(weekday: number): string;
+  shortWeekday(weekday: number): string;
+  monthName(month: Month): string;
+  /** «يناير ٢٠٢٧». */
+  month(month: Month): string;
+  /** «٢١ يناير». */
+  dayAndMonth(day: Day, calendar?: CalendarName): string;
+  /** «٢١ يناير ٢٠٢٧». */
+  date(day: Day, calendar?: CalendarName): string;
+  /** «٢١ يناير ٢٠٢٧ (١٣ شعبان ١٤٤٨)». */
+  bothDates(day: Day, calendar?: CalendarName): string;
+  /** «أمس، الخميس ٢١ يناير», with the year when it is not this one. */
+  namedDay(day: Day, today: Day): string;
+  /** «٣:٤٢ م», in the device's time zone. */
+  time(instant: Date): string;
+}
+
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
+export function createFormatter(numerals: Numerals, t: TFunction): Formatter {
+  const digits = (value: number | string): string => inNumerals(numerals, value);
+
+  const format: Formatter = {
+    // The mark keeps a minus sign beside its digits in right-to-left text.
+    number: (value) => (value < 0 && numerals === 'western' ? LEFT_TO_RIGHT_MARK : '') + digits(value),
+    digits,
+    // Rounding to six places first keeps 0.145 from being read as 14.4999….
+    percent: (share) =>
+      digits(Math.round(Number((share * 100).toFixed(6)))) + (numerals === 'arabic' ? '٪' : '%'),
+    count: (unit, count, context) => t(`units.${unit}`, { count, context }),
+    list: (items) => items.join(t('common.and')),
+    weekday: (weekday) => dates.weekdays[weekday] ?? '',
+    shortWeekday: (weekday) => dates.shortWeekdays[weekday] ?? '',
+    monthName: ({ calendar, month }) => dates[calendar][month - 1] ?? '',
+    month: (month) => `${format.monthName(month)} ${digits(month.year)}`,
+    dayAndMonth: (day, calendar = 'gregorian') => {
+      const date = dateIn(calendar, day);
+      return `${digits(date.dayOfMonth)} ${format.monthName({ calendar, ...date })}`;
+    },
+    date: (day, calendar = 'gregorian') => {
+      const date = dateIn(calendar, day);
+      return `${digits(date.dayOfMonth)} ${format.month({ calendar, ...date })}`;
+    },
+    bothDates: (day, calendar = 'gregorian') =>
+      `${format.date(day, calendar)} (${format.date(day, otherCalendar(calendar))})`,
+    namedDay: (day, today) => {
+      const sameYear = day.slice(0, 4) === today.slice(0, 4);
+      const date = `${format.weekday(weekdayOf(day))} ${sameYear ? format.dayAndMonth(day) : format.date(day)}`;
+      const name = [dates.today, dates.yesterday][daysBetween(day, today)];
+      return name ? `${name}، ${date}` : date;
+    },
+    time: (instant) => {
+      const hour = instant.getHours();
+      const clock = `${hour % 12 || 12}:${String(instant.getMinutes()).padStart(2, '0')}`;
+      return `${digits(clock)} ${hour < 12 ? dates.beforeNoon : dates.afterNoon}`;
+    },
+  };
+  return format;
+}

@@ -1,0 +1,42 @@
+import type { NumberRange } from '../rules/ranges';
+
+export interface NumberRule extends NumberRange {
+  readonly allowsFractions?: boolean;
+}
+
+export type NumberFault = 'empty' | 'notNumber' | 'fraction' | 'negative' | 'outOfRange';
+export type ParsedNumber = { readonly value: number } | { readonly fault: NumberFault };
+
+const IGNORED = /[\s°\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
+const EASTERN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+const GROUPED_THOUSANDS = /^[1-9]\d{0,2}([,،٬]\d{3})+$/;
+const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+
+function normalise(typed: string, rule: NumberRule): string {
+  const text = typed
+    .replace(IGNORED, '')
+    // Both eastern digit blocks start at a multiple of 16.
+    .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[−–]/g, '-');
+  return !rule.allowsFractions && GROUPED_THOUSANDS.test(text)
+    ? text.replace(/\D/g, '')
+    : text.replace(/[٫,،]/g, '.');
+}
+
+/** Reads a number as people type it, in any mix of Arabic-Indic, Persian and Western digits. */
+export function parseNumber(typed: string, rule: NumberRule): ParsedNumber {
+  const text = normalise(typed, rule);
+  if (text === '') return { fault: 'empty' };
+  if (!DECIMAL.test(text)) return { fault: 'notNumber' };
+  // Adding zero turns a typed "-0" into 0.
+  const value = Number(text) + 0;
+  if (value < 0 && rule.min >= 0) return { fault: 'negative' };
+  // "1.000" may mean one or a thousand, so any decimal mark is refused.
+  if (!rule.allowsFractions && text.includes('.')) return { fault: 'fraction' };
+  return value < rule.min || value > rule.max ? { fault: 'outOfRange' } : { value };
+}
+
+export function numberOrNull(typed: string, rule: NumberRule): number | null {
+  const parsed = parseNumber(typed, rule);
+  return 'value' in parsed ? parsed.value : null;
+}

@@ -1,0 +1,23 @@
+import { adhkar } from './adhkar';
+import { categories, common, dates, units } from './common';
+import { prayer } from './prayer';
+import { quran } from './quran';
+import { settings } from './settings';
+import { stats } from './stats';
+import { storage } from './storage';
+import { wird } from './wird';
+
+/** Numbers are never written in a string: they are passed in, to be shown in the chosen numerals. */
+export const strings = {
+  adhkar,
+  categories,
+  common,
+  dates,
+  prayer,
+  quran,
+  settings,
+  stats,
+  storage,
+  units,
+  wird,
+} as const;

@@ -1,0 +1,31 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+
+import { layout } from '../components/layout';
+import type { StackRoutes } from '../screens/routes';
+import { useAppDispatch } from '../state/hooks';
+import { syncToday } from '../state/today';
+import { TabNavigator } from './TabNavigator';
+import { useBrowserBack } from './useBrowserBack';
+
+const Stack = createStackNavigator<StackRoutes>();
+
+/** The stack over the tabs. Imports are inlined, so `getComponent` evaluates a screen on first use. */
+export function RootNavigator(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  useBrowserBack(navigation);
+  return (
+    <NavigationContainer
+      ref={navigation}
+      direction="rtl"
+      documentTitle={{ enabled: false }}
+      onStateChange={() => dispatch(syncToday())}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

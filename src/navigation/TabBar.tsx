@@ -1,0 +1,57 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { Icon, type IconName } from '../components/Icon';
+import { layout } from '../components/layout';
+import { Tappable } from '../components/Tappable';
+import { useLanguage } from '../language/LanguageProvider';
+import type { TabRoutes } from '../screens/routes';
+import { SurfaceContext, themedStyles } from '../theme/theme';
+
+const icons: Record<keyof TabRoutes, { readonly active: IconName; readonly idle: IconName }> = {
+  Home: { active: 'home', idle: 'home-outline' },
+  Quran: { active: 'book', idle: 'book-outline' },
+  Adhkar: { active: 'sparkles', idle: 'sparkles-outline' },
+  Wird: { active: 'calendar', idle: 'calendar-outline' },
+  Prayer: { active: 'time', idle: 'time-outline' },
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useLanguage();
+  const styles = useStyles();
+  return (
+    <SurfaceContext value="header">
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View role="tablist" style={[layout.column, styles.tabs]}>
+          {state.routes.map((route, index) => {
+            const name = route.name as keyof TabRoutes;
+            const active = index === state.index;
+            return (
+              <Tappable
+                key={route.key}
+                role="tab"
+                aria-selected={active}
+                testID={`tab-${name.toLowerCase()}`}
+                style={styles.tab}
+                onPress={() => navigation.navigate(name)}
+              >
+                <Icon name={active ? icons[name].active : icons[name].idle} />
+                <AppText type={active ? 'heading' : 'body'} scale={0.83} maxScale={1.2} numberOfLines={1}>
+                  {t(`common.tabs.${name}`)}
+                </AppText>
+              </Tappable>
+            );
+          })}
+        </View>
+      </View>
+    </SurfaceContext>
+  );
+}
+
+const useStyles = themedStyles((_surface, palette) => ({
+  bar: { backgroundColor: palette.header.background },
+  tabs: { flexDirection: 'row', height: 70 },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', paddingTop: 10 },
+}));

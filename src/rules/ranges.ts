@@ -1,0 +1,9 @@
+/** Both ends are included. */
+export interface NumberRange {
+  readonly min: number;
+  readonly max: number;
+}
+
+export function clamp(value: number, { min, max }: NumberRange): number {
+  return Math.min(max, Math.max(min, value));
+}

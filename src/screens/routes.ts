@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { CategoryId } from '../content/categories';
+import type { Day } from '../rules/days';
+
+export type TabRoutes = {
+  Home: undefined;
+  Quran: undefined;
+  Adhkar: undefined;
+  Wird: undefined;
+  Prayer: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  /** Opens at the context's saved position. */
+  Reader: { context: 'main' | 'mulk' };
+
+  /** Without a dhikr, opens at the category's first unfinished card. */
+  Cards: { categoryId: CategoryId; dhikrId?: string };
+
+  WirdSetup: undefined;
+  DayLog: { day: Day };
+  CatchUp: undefined;
+
+  Settings: undefined;
+
+  Qibla: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this types useNavigation everywhere
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { CardStack } from '../../components/CardStack';
+import { Screen } from '../../components/Screen';
+import { useLanguage } from '../../language/LanguageProvider';
+
+export function WirdScreen(): ReactElement {
+  const { t } = useLanguage();
+  return (
+    <Screen title={t('common.tabs.Wird')}>
+      <CardStack />
+    </Screen>
+  );
+}

@@ -1,0 +1,11 @@
+import { storedAppSettings } from './appSettings';
+
+/** Each of these is kept under a key of its own. A name here is part of the storage format. */
+export const storedSlices = {
+  appSettings: storedAppSettings,
+};
+
+export type StoredSliceName = keyof typeof storedSlices;
+export type StoredState = { [Name in StoredSliceName]: (typeof storedSlices)[Name]['defaults'] };
+
+export const STORED_SLICE_NAMES = Object.keys(storedSlices) as StoredSliceName[];

@@ -1,0 +1,9 @@
+import type * as Phone from './textLayout';
+
+export const TEXT_START: typeof Phone.TEXT_START = 'right';
+
+const POINTS_IN_REM = 16;
+
+/** Follows the browser's text size. The browser takes a CSS length where the phone's types want a number. */
+export const scalableSize: typeof Phone.scalableSize = (points, maxScale) =>
+  `min(${points / POINTS_IN_REM}rem, ${points * maxScale}px)` as unknown as number;

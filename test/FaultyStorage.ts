@@ -1,0 +1,37 @@
+const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
+
+/** AsyncStorage in memory, with the faults that a phone's storage can have. */
+export class FaultyStorage {
+  items = new Map<string, string>();
+  writes: string[] = [];
+  /** Each may throw to fail the call, or return a promise to delay it. */
+  beforeRead: (key: string) => unknown = () => undefined;
+  beforeWrite: (key: string) => unknown = () => undefined;
+
+  constructor(items: Record<string, string> = {}) {
+    this.reset(items);
+  }
+
+  reset(items: Record<string, string> = {}) {
+    this.items = new Map(Object.entries(items));
+    this.writes = [];
+    this.beforeRead = this.beforeWrite = () => undefined;
+  }
+
+  async getItem(key: string) {
+    await this.beforeRead(key);
+    const value = this.items.get(key) ?? null;
+    if (value !== null && Buffer.byteLength(value) > ANDROID_READ_LIMIT) throw new Error('Row too big');
+    return value;
+  }
+
+  async setItem(key: string, value: string) {
+    await this.beforeWrite(key);
+    this.writes.push(key);
+    this.items.set(key, value);
+  }
+}
+
+export const failing = () => {
+  throw new Error('Storage fault');
+};

@@ -1,0 +1,58 @@
+import 'react-native-gesture-handler/jestSetup';
+import './seedProperties';
+
+import { format } from 'node:util';
+
+import { AppState, I18nManager } from 'react-native';
+
+// Only the device is stood in for. Everything above it is the app's own code.
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  __esModule: true,
+  default: new (jest.requireActual('./FaultyStorage').FaultyStorage)(),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const list = () => ({ x: 0, y: 0, width: 390, height: 700 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: list,
+    measureFirstChildLayout: list,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
+  };
+});
+
+Object.assign(I18nManager, { isRTL: true, getConstants: () => ({ isRTL: true }) });
+
+const appStateListeners = new Set();
+Object.assign(AppState, {
+  addEventListener: (_event, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  },
+  change: (state) => {
+    AppState.currentState = state;
+    [...appStateListeners].forEach((listener) => listener(state));
+  },
+});
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  AppState.currentState = 'active';
+  setTimeZone('Asia/Riyadh');
+});
+
+afterEach(() => jest.clearAllTimers());
+
+// React reports many faults only on the console.
+console.error = (...details) => {
+  throw new Error(format(...details));
+};
+const warn = console.warn;
+console.warn = (message, ...details) => {
+  // The stack navigator causes this one, and the app can do nothing about it.
+  if (!String(message).startsWith('InteractionManager has been deprecated')) warn(message, ...details);
+};
