@@ -1,4 +1,4 @@
-import type { NumberRange } from '../rules/ranges';
+import { isWithin, type NumberRange } from '../rules/ranges';
 
 export interface NumberRule extends NumberRange {
   readonly allowsFractions?: boolean;
@@ -33,7 +33,7 @@ export function parseNumber(typed: string, rule: NumberRule): ParsedNumber {
   if (value < 0 && rule.min >= 0) return { fault: 'negative' };
   // "1.000" may mean one or a thousand, so any decimal mark is refused.
   if (!rule.allowsFractions && text.includes('.')) return { fault: 'fraction' };
-  return value < rule.min || value > rule.max ? { fault: 'outOfRange' } : { value };
+  return isWithin(value, rule) ? { value } : { fault: 'outOfRange' };
 }
 
 export function numberOrNull(typed: string, rule: NumberRule): number | null {

@@ -7,3 +7,7 @@ export interface NumberRange {
 export function clamp(value: number, { min, max }: NumberRange): number {
   return Math.min(max, Math.max(min, value));
 }
+
+export function isWithin(value: number, { min, max }: NumberRange): boolean {
+  return value >= min && value <= max;
+}

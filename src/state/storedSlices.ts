@@ -1,8 +1,14 @@
 import { storedAppSettings } from './appSettings';
+import { storedLogs } from './logs';
+import { storedNotes } from './notes';
+import { storedPlan } from './plan';
 
 /** Each of these is kept under a key of its own. A name here is part of the storage format. */
 export const storedSlices = {
   appSettings: storedAppSettings,
+  plan: storedPlan,
+  logs: storedLogs,
+  notes: storedNotes,
 };
 
 export type StoredSliceName = keyof typeof storedSlices;

@@ -19,7 +19,6 @@ export interface Surface {
 export interface Palette extends Readonly<Record<SurfaceName, Surface>> {
   readonly partialOutline: string;
   readonly partialFill: string;
-  readonly missed: string;
   readonly backdrop: string;
 }
 
@@ -64,7 +63,6 @@ export const palettes: Record<Scheme, Palette> = {
     },
     partialOutline: '#b97a14',
     partialFill: '#f3dfb4',
-    missed: '#a2453d',
     backdrop: BACKDROP,
   },
   dark: {
@@ -73,7 +71,6 @@ export const palettes: Record<Scheme, Palette> = {
     card: { ...onNight, background: '#143436' },
     partialOutline: '#e0b15c',
     partialFill: '#5b4a22',
-    missed: '#ea9b93',
     backdrop: BACKDROP,
   },
 };

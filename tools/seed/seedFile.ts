@@ -1,13 +1,15 @@
 import type { AppSettings } from '../../src/state/appSettings';
 import { type PartialState, storedStrings } from './storedStrings';
+import { type WirdSeed, wirdState } from './wird';
 
 /** What a seed file may hold. A missing field takes its default. */
-export interface SeedFile {
+export interface SeedFile extends WirdSeed {
   readonly appSettings?: Partial<AppSettings>;
 }
 
 function stateOf(file: SeedFile): PartialState {
   return {
+    ...wirdState(file),
     appSettings: file.appSettings,
   };
 }
