@@ -1,8 +1,9 @@
 // `npm run verify`: compares the app's content with the reference data.
+import { checkAdhkar } from './adhkar';
 import { checkQuran } from './quran';
 import type { Verdict } from './reference';
 
-const checks: readonly (() => Verdict)[] = [checkQuran];
+const checks: readonly (() => Verdict)[] = [checkQuran, checkAdhkar];
 
 try {
   for (const check of checks) {

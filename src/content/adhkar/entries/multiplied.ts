@@ -57,6 +57,7 @@ export const MULTIPLIED: readonly Entry[] = [
     parts: ['أَسْتَغْفِرُ اللَّهَ الْعَظِيمَ الَّذِي لَا إِلَهَ إِلَّا هُوَ الْحَيَّ الْقَيُّومَ، وَأَتُوبُ إِلَيْهِ'],
     count: 1,
     citations: ['tirmidhi 3577'],
+    note: 'يصح في «الحي القيوم» النصب والرفع.',
   },
   { ...AL_IKHLAS, title: 'سورة الإخلاص تعدل ثلث القرآن', count: 1, citations: ['bukhari 5013'] },
 ];
