@@ -2,10 +2,12 @@ import { storedAppSettings } from './appSettings';
 import { storedLogs } from './logs';
 import { storedNotes } from './notes';
 import { storedPlan } from './plan';
+import { storedPositions } from './positions';
 
 /** Each of these is kept under a key of its own. A name here is part of the storage format. */
 export const storedSlices = {
   appSettings: storedAppSettings,
+  positions: storedPositions,
   plan: storedPlan,
   logs: storedLogs,
   notes: storedNotes,

@@ -1,1 +1,3 @@
-export const quran = {} as const;
+export const quran = {
+  pager: { next: 'التالي', previous: 'السابق' },
+} as const;
