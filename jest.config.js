@@ -10,6 +10,7 @@ const shipsUntransformed = [
   'react-redux',
   '@shopify/flash-list',
   'standard-navigation',
+  'quran-meta',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${shipsUntransformed.join('|')})`];
 

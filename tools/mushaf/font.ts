@@ -17,12 +17,18 @@ export interface Outline {
 
 export interface Glyph extends Point {
   readonly outline: Outline;
+  /** The index in the text of the letter that it draws or stands on. */
+  readonly letter: number;
 }
 
 /** Gives the inked glyphs in reading order, and throws if the font lacks one. */
 export type Shaper = (text: string) => Glyph[];
 
-const FONT_FILE = '@expo-google-fonts/amiri-quran/400Regular/AmiriQuran_400Regular.ttf';
+/** The font draws the digits that follow this inside it. */
+export const AYAH_SIGN = '\u06DD';
+
+export const FONT_FILE =
+  require.resolve('@expo-google-fonts/amiri-quran/400Regular/AmiriQuran_400Regular.ttf');
 const MISSING_GLYPH = 0;
 const EDGE_STEP = 16;
 
@@ -49,7 +55,7 @@ function traceEdge(commands: readonly SvgPathCommand[]): Point[] {
 
 export async function loadShaper(): Promise<Shaper> {
   const harfbuzz = await import('harfbuzzjs');
-  const face = new harfbuzz.Face(new harfbuzz.Blob(readFileSync(require.resolve(FONT_FILE))));
+  const face = new harfbuzz.Face(new harfbuzz.Blob(readFileSync(FONT_FILE)));
   const font = new harfbuzz.Font(face);
   const buffer = new harfbuzz.Buffer();
 
@@ -64,20 +70,21 @@ export async function loadShaper(): Promise<Shaper> {
     buffer.addText(text);
     buffer.guessSegmentProperties();
     // An ayah number is digits, which run left to right.
-    if (text.startsWith('\u06DD')) buffer.setDirection(harfbuzz.Direction.LTR);
+    if (text.startsWith(AYAH_SIGN)) buffer.setDirection(harfbuzz.Direction.LTR);
     harfbuzz.shape(font, buffer);
 
     const glyphs: Glyph[] = [];
     let pen = 0;
     for (const {
       codepoint: id,
+      cluster: letter,
       xAdvance = 0,
       xOffset = 0,
       yOffset = 0,
     } of buffer.getGlyphInfosAndPositions()) {
       if (id === MISSING_GLYPH) throw new Error(`The font cannot draw "${text}".`);
       const outline = outlineOf(id);
-      if (outline.edge.length > 0) glyphs.unshift({ outline, x: pen + xOffset, y: yOffset });
+      if (outline.edge.length > 0) glyphs.unshift({ outline, letter, x: pen + xOffset, y: yOffset });
       pen += xAdvance;
     }
     return glyphs;

@@ -8,4 +8,8 @@ export const LINES_PER_PAGE = 15;
 export const LINE_PITCH = 146;
 export const FIRST_BASELINE = 126;
 
+export const BANNER_HALF_HEIGHT = 56;
+/** From the baseline of a title up to the middle of its banner. */
+export const BANNER_RISE = 17;
+
 export const UNITS_PER_EM = 1000;

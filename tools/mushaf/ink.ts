@@ -29,7 +29,7 @@ export function inkBox(glyphs: readonly Glyph[]): Box {
 }
 
 export function moved(glyph: Glyph, by: Point): Glyph {
-  return { outline: glyph.outline, x: glyph.x + by.x, y: glyph.y + by.y };
+  return { ...glyph, x: glyph.x + by.x, y: glyph.y + by.y };
 }
 
 function isNear(box: Box, x: number, y: number, distance: number): boolean {

@@ -1,11 +1,12 @@
-// Fits one line to its measure: by word gaps first, then kashidas, then slight scaling.
+// Fits one line to its measure: by word gaps, kashidas and slight scaling.
 import { kashidaSite, stretched } from './kashida';
 import { widthOf, type Word, type WordMaker } from './words';
 
-export const NATURAL_GAP = 250;
-const NARROWEST_GAP = 205;
+export const NATURAL_GAP = 260;
+const NARROWEST_GAP = 225;
 const EASY_GAP = 320;
-const WIDEST_SCALE = 1.06;
+const EASY_SCALE = 1.025;
+const WIDEST_SCALE = 1.1;
 /** The font joins up to four tatweels into one stroke. */
 const LONGEST_KASHIDA = 4;
 
@@ -28,7 +29,7 @@ function withKashidas(plain: readonly Word[], measure: number, makeWord: WordMak
     }));
   });
   for (const { index, text } of stretches.sort((a, b) => b.appeal - a.appeal || b.index - a.index)) {
-    if (widthOf(words, EASY_GAP) >= measure) break;
+    if (widthOf(words, EASY_GAP) * EASY_SCALE >= measure) break;
     const longer = words.with(index, makeWord(text));
     if (widthOf(longer, NATURAL_GAP) <= measure) words = longer;
   }

@@ -1,18 +1,26 @@
 // Lays out one page: which words stand on which line, at what size, under which titles.
 import { surahById } from '../../src/content/quran/tables';
-import { FIRST_BASELINE, LINE_PITCH, LINES_PER_PAGE, MEASURE, PAGE_HEIGHT, UNITS_PER_EM } from './geometry';
-import { justify, NATURAL_GAP, type Fit } from './justify';
-import { breakLines, CENTRED_BELOW, type Piece } from './lineBreaks';
+import { AYAH_SIGN } from './font';
+import {
+  BANNER_HALF_HEIGHT,
+  BANNER_RISE,
+  FIRST_BASELINE,
+  LINE_PITCH,
+  LINES_PER_PAGE,
+  MEASURE,
+  PAGE_HEIGHT,
+  UNITS_PER_EM,
+} from './geometry';
+import { justify, NATURAL_GAP } from './justify';
+import { skylineOf, solidSkyline, spaceLines } from './leading';
+import { breakLines, isCentred, type Piece } from './lineBreaks';
 import { ayahsOnPage, type AyahRef } from './pagination';
+import { edgesOf, isOnBanner, type Row } from './rows';
 import { ayahText } from './text';
 import { advanceAfter, widthOf, type Word, type WordMaker } from './words';
 
-/** A run of words, centred on the page. */
-export interface Line extends Fit {
-  readonly role: 'title' | 'basmala' | 'ayahs' | 'caption';
+export interface Line extends Row {
   readonly baseline: number;
-  /** Pixels to the em. */
-  readonly size: number;
 }
 
 export interface PageLayout {
@@ -26,18 +34,22 @@ interface Token extends Piece {
   readonly opens?: number;
 }
 
-type Row = Omit<Line, 'baseline'>;
-
-const USUAL_SIZE = 66;
-const SIZES = [62, 63, 64, 65, 66, 67, 68, 69, 70, 71, 72];
+const USUAL_SIZE = 68;
+const SIZES = [62, 63, 64, 65, 66, 67, 68, 69, 70, 71];
 const SIZE_CHANGE_COST = 0.35;
-const TITLE_SIZE = 62;
+const TITLE_SIZE = 66;
 const BASMALA_SIZE = 66;
-const BASMALA_MEASURE = 660;
-const CENTRED_GAP = 300;
+const BASMALA_MEASURE = 630;
+const CENTRED_GAP = 320;
+/** A surah of this many ayahs or fewer may close on two centred lines. */
+const SHORT_SURAH = 6;
 
 // The two opening pages are set in an oval, a title above it and a caption below.
-const OPENING_MEASURES = [660, 800, 930, 970, 930, 800, 560];
+const OPENING_MEASURES: Readonly<Record<number, readonly number[]>> = {
+  1: [640, 690, 900, 920, 960, 610, 380],
+  2: [800, 940, 980, 940, 800, 600],
+};
+const OPENING_PITCH = 160;
 const OPENING_TITLE_OFFSET = 960;
 
 const hasBasmala = (surah: number): boolean => surah !== 1 && surah !== 9;
@@ -47,8 +59,10 @@ const inUnits = (pixels: number, size: number): number => (pixels * UNITS_PER_EM
 function tokensOf(ayahs: readonly AyahRef[], makeWord: WordMaker): Token[] {
   let previous: Word | undefined;
   return ayahs.flatMap(({ surah, ayah }) => {
-    const texts = [...ayahText(surah, ayah).split(/[ \u00A0]/), `\u06DD${arabicDigits(ayah)}`];
-    const atEnd = ayah === surahById(surah).verseCount ? 'always' : 'welcome';
+    const texts = [...ayahText(surah, ayah).split(/[ \u00A0]/), AYAH_SIGN + arabicDigits(ayah)];
+    const { verseCount } = surahById(surah);
+    const ayahsLeft = verseCount - ayah;
+    const atEnd = ayahsLeft === 0 ? 'always' : 'welcome';
     return texts.map((text, index): Token => {
       const word = makeWord(text);
       const following = texts[index + 1];
@@ -61,6 +75,7 @@ function tokensOf(ayahs: readonly AyahRef[], makeWord: WordMaker): Token[] {
         advance,
         width: advanceAfter(undefined, word),
         breakAfter: following === undefined ? atEnd : isBound ? 'never' : 'allowed',
+        mayCentre: following === undefined && ayahsLeft <= (verseCount <= SHORT_SURAH ? 1 : 0),
         opens: ayah === 1 && index === 0 ? surah : undefined,
       };
     });
@@ -100,38 +115,46 @@ function setRows(tokens: readonly Token[], measures: readonly number[], makeWord
     const onLine = tokens.slice(ends[index - 1] ?? 0, ends[index]);
     const words = onLine.map(({ word }) => word);
     const measure = inUnits(pixels, size);
-    const isCentred =
-      onLine.at(-1)?.breakAfter === 'always' && widthOf(words, NATURAL_GAP) < CENTRED_BELOW * measure;
-    const fit = isCentred ? { words, gap: CENTRED_GAP, scaleX: 1 } : justify(words, measure, makeWord);
+    const fit = isCentred(widthOf(words, NATURAL_GAP) / measure, onLine.at(-1))
+      ? { words, gap: CENTRED_GAP, scaleX: 1 }
+      : justify(words, measure, makeWord);
     const opens = onLine[0]?.opens;
     return [...(opens ? headingRows(opens, makeWord) : []), { role: 'ayahs', size, ...fit }];
   });
 }
 
-function openingLines(surah: number, tokens: readonly Token[], makeWord: WordMaker): Line[] {
-  const rows = setRows(tokens, OPENING_MEASURES.slice(hasBasmala(surah) ? 1 : 0), makeWord);
-  const middle = PAGE_HEIGHT / 2 + 20;
-  return [
-    ...rows.map((row, index) => ({
+function openingLines(rows: readonly Row[]): Line[] {
+  const middle = PAGE_HEIGHT / 2 + BANNER_RISE;
+  return rows.map((row, index) => {
+    const steps = index - (rows.length - 1) / 2;
+    return {
       ...row,
-      baseline:
-        middle + (row.role === 'title' ? -OPENING_TITLE_OFFSET : (index - rows.length / 2) * LINE_PITCH),
-    })),
-    { ...captionRow(surah, makeWord), baseline: middle + OPENING_TITLE_OFFSET },
-  ];
+      baseline: middle + (isOnBanner(row) ? Math.sign(steps) * OPENING_TITLE_OFFSET : steps * OPENING_PITCH),
+    };
+  });
+}
+
+function gridLines(rows: readonly Row[]): Line[] {
+  const banner = solidSkyline(BANNER_HALF_HEIGHT + BANNER_RISE, BANNER_HALF_HEIGHT - BANNER_RISE);
+  const baselines = spaceLines(
+    rows.map((row) => (isOnBanner(row) ? banner : skylineOf(edgesOf(row)))),
+    rows.map((_, index) => FIRST_BASELINE + index * LINE_PITCH),
+  );
+  return rows.map((row, index) => ({ ...row, baseline: baselines[index] ?? 0 }));
 }
 
 export function layOutPage(page: number, makeWord: WordMaker): PageLayout {
   const tokens = tokensOf(ayahsOnPage(page), makeWord);
   const opened = tokens.flatMap(({ opens }) => opens ?? []);
-  const [first] = opened;
-  if (first !== undefined && first <= 2)
-    return { isOpening: true, lines: openingLines(first, tokens, makeWord) };
+  const oval = OPENING_MEASURES[page];
+  if (oval) {
+    const rows = [...setRows(tokens, oval, makeWord), ...opened.map((surah) => captionRow(surah, makeWord))];
+    return { isOpening: true, lines: openingLines(rows) };
+  }
 
   const textLines = LINES_PER_PAGE - opened.length - opened.filter(hasBasmala).length;
-  const rows = setRows(tokens, new Array<number>(textLines).fill(MEASURE), makeWord);
   return {
     isOpening: false,
-    lines: rows.map((row, index) => ({ ...row, baseline: FIRST_BASELINE + index * LINE_PITCH })),
+    lines: gridLines(setRows(tokens, new Array<number>(textLines).fill(MEASURE), makeWord)),
   };
 }

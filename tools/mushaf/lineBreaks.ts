@@ -6,6 +6,8 @@ export interface Piece {
   /** What it adds to a line after the piece before it, gap included. */
   readonly advance: number;
   readonly breakAfter: 'never' | 'allowed' | 'welcome' | 'always';
+  /** Whether a short line that ends with it may be centred instead of stretched. */
+  readonly mayCentre: boolean;
 }
 
 export interface Breaks {
@@ -14,17 +16,22 @@ export interface Breaks {
   readonly cost: number;
 }
 
-/** A surah's last line is centred if it fills less of the measure than this. */
-export const CENTRED_BELOW = 0.74;
-const CENTRED_COST = 2;
-const WELCOME_BONUS = 0.25;
+const CENTRED_BELOW = 0.74;
+const CENTRED_COST = 3;
+const WELCOME_BONUS = 0.5;
 const FULLEST_LINE = 1.6;
 
+/** `fill` is the line's natural width over its measure. */
+export function isCentred(fill: number, last: Piece | undefined): boolean {
+  return last?.mayCentre === true && fill < CENTRED_BELOW;
+}
+
 function lineCost(fill: number, last: Piece): number {
+  if (isCentred(fill, last)) {
+    return CENTRED_COST * (last.breakAfter === 'always' ? 1 : 3) + 300 * (CENTRED_BELOW - fill) ** 4;
+  }
   // Arabic stretches more gracefully than it shrinks.
-  const strain = fill > 1 ? (fill - 1) / 0.08 : (1 - fill) / 0.14;
-  if (last.breakAfter === 'always' && fill < CENTRED_BELOW)
-    return CENTRED_COST + 40 * (CENTRED_BELOW - fill) ** 2;
+  const strain = fill > 1 ? (fill - 1) / 0.08 : (1 - fill) / 0.13;
   return strain ** 2 + 0.2 * strain ** 4 - (last.breakAfter === 'welcome' ? WELCOME_BONUS : 0);
 }
 

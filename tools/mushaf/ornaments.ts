@@ -1,11 +1,11 @@
 // The ornaments: a banner for each surah's title and a medallion for the two opening pages.
 import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 
-import { MEASURE, PAGE_HEIGHT, PAGE_WIDTH } from './geometry';
+import { BANNER_HALF_HEIGHT, MEASURE, PAGE_HEIGHT, PAGE_WIDTH } from './geometry';
 
 // Tones that survive the four alpha levels of the images.
 const WASH = 1 / 3;
-const BANNER_HALF_HEIGHT = 56;
+const SHADE = 2 / 3;
 
 function stroke(pen: SKRSContext2D, path: Path2D, width: number): void {
   pen.lineWidth = width;
@@ -64,9 +64,9 @@ function petal(length: number, width: number): Path2D {
 
 function flower(pen: SKRSContext2D, radius: number): void {
   for (let index = 0; index < 8; index++) {
-    placed(pen, 0, 0, (index * Math.PI) / 4, () => pen.fill(petal(radius, radius * 0.3)));
+    placed(pen, 0, 0, (index * Math.PI) / 4, () => cover(pen, petal(radius, radius * 0.3), SHADE));
   }
-  cover(pen, oval(radius * 0.24), 0);
+  inlay(pen, oval(radius * 0.24), 0, 2);
 }
 
 function starredFlower(pen: SKRSContext2D, radius: number): void {
@@ -76,12 +76,17 @@ function starredFlower(pen: SKRSContext2D, radius: number): void {
 
 /** A panel whose ends are lobed arches. */
 function cartouche(half: number, height: number): Path2D {
-  const end = (s: number): string =>
-    `C${s * (half + 0.45 * height)} ${-s * height} ${s * (half + 0.62 * height)} ${-s * 0.75 * height} ${s * (half + 0.6 * height)} ${-s * 0.5 * height}` +
-    `C${s * (half + 1.05 * height)} ${-s * 0.5 * height} ${s * (half + 1.05 * height)} ${-s * 0.15 * height} ${s * (half + 1.4 * height)} 0` +
-    `C${s * (half + 1.05 * height)} ${s * 0.15 * height} ${s * (half + 1.05 * height)} ${s * 0.5 * height} ${s * (half + 0.6 * height)} ${s * 0.5 * height}` +
-    `C${s * (half + 0.62 * height)} ${s * 0.75 * height} ${s * (half + 0.45 * height)} ${s * height} ${s * half} ${s * height}`;
-  return new Path2D(`M${-half} ${-height}H${half}${end(1)}H${-half}${end(-1)}Z`);
+  // Four curves from the top of one end to its bottom, in multiples of the height.
+  // prettier-ignore
+  const arch = [
+    [0.45, -1], [0.62, -0.75], [0.6, -0.5],
+    [1.05, -0.5], [1.05, -0.15], [1.4, 0],
+    [1.05, 0.15], [1.05, 0.5], [0.6, 0.5],
+    [0.62, 0.75], [0.45, 1], [0, 1],
+  ] as const;
+  const end = (side: number): string =>
+    arch.map(([x, y]) => `${side * (half + x * height)} ${side * y * height}`).join(' ');
+  return new Path2D(`M${-half} ${-height}H${half}C${end(1)}H${-half}C${end(-1)}Z`);
 }
 
 export function drawBanner(pen: SKRSContext2D, middle: number): void {
@@ -128,7 +133,7 @@ export function drawMedallion(pen: SKRSContext2D): void {
     for (const { x, y, turn } of roundOval(radiusX + 4, radiusY + 4, petals)) {
       placed(pen, x, y, turn, () => {
         inlay(pen, petal(58, 52), WASH, 2);
-        placed(pen, 0, -20, 0, () => cover(pen, petal(24, 13), 1));
+        placed(pen, 0, -20, 0, () => cover(pen, petal(24, 13), 0));
       });
     }
     inlay(pen, oval(radiusX + border, radiusY + border), 0, 4);

@@ -2,30 +2,24 @@
 import { createCanvas, Path2D } from '@napi-rs/canvas';
 import sharp from 'sharp';
 
-import { PAGE_HEIGHT, PAGE_WIDTH, UNITS_PER_EM } from './geometry';
+import { BANNER_RISE, PAGE_HEIGHT, PAGE_WIDTH } from './geometry';
 import type { Line, PageLayout } from './layout';
 import { memoize } from './memoize';
 import { drawBanner, drawMedallion } from './ornaments';
-import { advanceAfter, widthOf } from './words';
+import { isOnBanner, placeGlyphs, scaleOf } from './rows';
 
-const BANNER_RISE = 17;
-// Four levels keep edges smooth at a third of the bytes of 256.
-const ALPHA_STEP = 255 / 3;
+// Four alpha levels keep edges smooth in a fraction of the bytes. Each takes a quarter of the range.
+const toFourLevels = (alpha: number): number => (alpha >> 6) * 85;
 
 const pen = createCanvas(PAGE_WIDTH, PAGE_HEIGHT).getContext('2d');
 const pathOf = memoize((path: string) => new Path2D(path));
 
-function drawLine({ words, gap, scaleX, size, baseline }: Line): void {
-  const down = size / UNITS_PER_EM;
-  const across = down * scaleX;
-  let reached = (PAGE_WIDTH / across + widthOf(words, gap)) / 2 + gap;
-  words.forEach((word, index) => {
-    reached -= gap + advanceAfter(words[index - 1], word);
-    for (const { outline, x, y } of word.glyphs) {
-      pen.setTransform(across, 0, 0, -down, (reached - word.box.left + x) * across, baseline - y * down);
-      pen.fill(pathOf(outline.path));
-    }
-  });
+function drawLine(line: Line): void {
+  const scale = scaleOf(line);
+  for (const { outline, x, y } of placeGlyphs(line)) {
+    pen.setTransform(scale.x, 0, 0, -scale.y, x, line.baseline - y);
+    pen.fill(pathOf(outline.path));
+  }
   pen.resetTransform();
 }
 
@@ -33,15 +27,15 @@ export function paintPage({ isOpening, lines }: PageLayout): Promise<Buffer> {
   pen.clearRect(0, 0, PAGE_WIDTH, PAGE_HEIGHT);
   if (isOpening) drawMedallion(pen);
   for (const line of lines) {
-    if (line.role === 'title' || line.role === 'caption') drawBanner(pen, line.baseline - BANNER_RISE);
+    if (isOnBanner(line)) drawBanner(pen, line.baseline - BANNER_RISE);
     drawLine(line);
   }
 
   const pixels = pen.canvas.data();
   for (let alpha = 3; alpha < pixels.length; alpha += 4) {
-    pixels[alpha] = Math.round((pixels[alpha] ?? 0) / ALPHA_STEP) * ALPHA_STEP;
+    pixels[alpha] = toFourLevels(pixels[alpha] ?? 0);
   }
   return sharp(pixels, { raw: { width: PAGE_WIDTH, height: PAGE_HEIGHT, channels: 4 } })
-    .webp({ lossless: true, effort: 4 })
+    .webp({ lossless: true, effort: 1, quality: 30 })
     .toBuffer();
 }
