@@ -3,6 +3,9 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import { layout } from '../components/layout';
+import { CardsScreen } from '../screens/cards/CardsScreen';
+import { DhikrEditorScreen } from '../screens/dhikrEditor/DhikrEditorScreen';
+import { DhikrListScreen } from '../screens/dhikrList/DhikrListScreen';
 import type { StackRoutes } from '../screens/routes';
 import { useAppDispatch } from '../state/hooks';
 import { syncToday } from '../state/today';
@@ -25,6 +28,9 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Cards" getComponent={() => CardsScreen} />
+        <Stack.Screen name="DhikrList" getComponent={() => DhikrListScreen} />
+        <Stack.Screen name="DhikrEditor" getComponent={() => DhikrEditorScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

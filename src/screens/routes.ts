@@ -20,6 +20,9 @@ export type StackRoutes = {
 
   /** Without a dhikr, opens at the category's first unfinished card. */
   Cards: { categoryId: CategoryId; dhikrId?: string };
+  DhikrList: { categoryId: 'daily' | 'personal' };
+  /** Without a dhikr, makes a new one. */
+  DhikrEditor: { dhikrId?: string };
 
   WirdSetup: undefined;
   DayLog: { day: Day };

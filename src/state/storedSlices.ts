@@ -1,13 +1,19 @@
 import { storedAppSettings } from './appSettings';
+import { storedFavourites } from './favourites';
 import { storedLogs } from './logs';
 import { storedNotes } from './notes';
+import { storedPersonal } from './personal';
 import { storedPlan } from './plan';
 import { storedPositions } from './positions';
+import { storedProgress } from './progress';
 
 /** Each of these is kept under a key of its own. A name here is part of the storage format. */
 export const storedSlices = {
   appSettings: storedAppSettings,
   positions: storedPositions,
+  progress: storedProgress,
+  favourites: storedFavourites,
+  personal: storedPersonal,
   plan: storedPlan,
   logs: storedLogs,
   notes: storedNotes,

@@ -1,14 +1,23 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { CardStack } from '../../components/CardStack';
 import { Screen } from '../../components/Screen';
+import { CATEGORY_IDS } from '../../content/categories';
 import { useLanguage } from '../../language/LanguageProvider';
+import { space } from '../../theme/metrics';
+import { CategoryRow } from './CategoryRow';
 
 export function CategoriesScreen(): ReactElement {
   const { t } = useLanguage();
   return (
     <Screen title={t('common.tabs.Adhkar')}>
-      <CardStack />
+      <ScrollView contentContainerStyle={styles.rows}>
+        {CATEGORY_IDS.map((categoryId) => (
+          <CategoryRow key={categoryId} categoryId={categoryId} />
+        ))}
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ rows: { paddingHorizontal: space.l, paddingVertical: space.m } });

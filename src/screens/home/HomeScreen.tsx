@@ -5,13 +5,16 @@ import { Screen } from '../../components/Screen';
 import { useLanguage } from '../../language/LanguageProvider';
 import { weekdayOf } from '../../rules/days';
 import { useToday } from '../../state/hooks';
+import { AdhkarLinkCard } from './AdhkarLinkCard';
 
 export function HomeScreen(): ReactElement {
   const { format } = useLanguage();
   const today = useToday();
   return (
     <Screen title={`${format.weekday(weekdayOf(today))} ${format.dayAndMonth(today, 'hijri')}`}>
-      <CardStack testID="home"></CardStack>
+      <CardStack testID="home">
+        <AdhkarLinkCard />
+      </CardStack>
     </Screen>
   );
 }

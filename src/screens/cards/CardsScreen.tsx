@@ -1,0 +1,50 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { CardStack } from '../../components/CardStack';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useLanguage } from '../../language/LanguageProvider';
+import { selectCards, selectIsDone } from '../../state/adhkar';
+import { useAppStore } from '../../state/hooks';
+import { PersonalList } from '../dhikrList/PersonalList';
+import type { ScreenProps } from '../routes';
+import { Deck } from './Deck';
+
+export function CardsScreen({ route }: ScreenProps<'Cards'>): ReactElement {
+  const { t } = useLanguage();
+  const store = useAppStore();
+  const { categoryId, dhikrId } = route.params;
+
+  // Dealt once for the visit: unstarring a favourite must not slide another card under the finger.
+  const { cards, openingIndex } = useMemo(() => {
+    const state = store.getState();
+    const dealt = selectCards(state, categoryId);
+    const wanted = dealt.findIndex((dhikr) => (dhikrId ? dhikr.id === dhikrId : !selectIsDone(state, dhikr)));
+    return { cards: dealt, openingIndex: Math.max(wanted, 0) };
+  }, [store, categoryId, dhikrId]);
+
+  if (cards.length > 0) {
+    return (
+      <Deck
+        key={`${categoryId} ${dhikrId}`}
+        categoryId={categoryId}
+        cards={cards}
+        openingIndex={openingIndex}
+      />
+    );
+  }
+  // Another screen may link to "personal" while it is empty, and only its list can add to it.
+  if (categoryId === 'personal') return <PersonalList />;
+  return (
+    <Screen title={t(`categories.name.${categoryId}`)} goesBack>
+      <CardStack>
+        <EmptyState
+          testID="favourites-empty"
+          icon="star-outline"
+          title={t('adhkar.noFavourites.title')}
+          advice={t('adhkar.noFavourites.advice')}
+        />
+      </CardStack>
+    </Screen>
+  );
+}

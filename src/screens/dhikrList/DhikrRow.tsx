@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { BadgeRow } from '../../components/BadgeRow';
+import { DoneFraction } from '../../components/DoneFraction';
+import { IconButton } from '../../components/IconButton';
+import { layout } from '../../components/layout';
+import { Row } from '../../components/Row';
+import type { Dhikr } from '../../content/adhkar/types';
+import type { CategoryId } from '../../content/categories';
+import { useLanguage } from '../../language/LanguageProvider';
+import { openingWords } from '../../rules/personalDhikr';
+import { selectCount, selectIsDone } from '../../state/adhkar';
+import { useAppSelector } from '../../state/hooks';
+import { themedStyles } from '../../theme/theme';
+
+interface Props {
+  readonly dhikr: Dhikr;
+  readonly number: number;
+  readonly listedIn: CategoryId;
+}
+
+export function DhikrRow({ dhikr, number, listedIn }: Props): ReactElement {
+  const { t, format } = useLanguage();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const count = useAppSelector((state) => selectCount(state, dhikr));
+  const isDone = useAppSelector((state) => selectIsDone(state, dhikr));
+  const title =
+    dhikr.title === null ? openingWords(dhikr.passages[0]?.text ?? '') : format.digits(dhikr.title);
+  return (
+    <Row style={styles.row}>
+      <BadgeRow
+        testID="dhikr-row"
+        badge={number}
+        title={title}
+        subtitle={dhikr.categoryId === listedIn ? undefined : t(`categories.name.${dhikr.categoryId}`)}
+        trailing={<DoneFraction done={count} total={dhikr.targetCount} finished={isDone} />}
+        divided={false}
+        style={layout.fill}
+        onPress={() => navigation.navigate('Cards', { categoryId: listedIn, dhikrId: dhikr.id })}
+      />
+      {dhikr.personal && (
+        <IconButton
+          testID="dhikr-edit"
+          icon="create-outline"
+          label={t('adhkar.personal.edit', { text: title })}
+          onPress={() => navigation.navigate('DhikrEditor', { dhikrId: dhikr.id })}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((surface) => ({
+  row: { borderBottomWidth: 1, borderBottomColor: surface.divider },
+}));

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { categoryIcons } from '../../components/categoryIcons';
+import { LinkCard } from '../../components/LinkCard';
+import { useMinute } from '../../components/useMinute';
+import { useLanguage } from '../../language/LanguageProvider';
+import { adhkarDueAt } from '../../rules/adhkarTime';
+import { useCategoryProgress } from '../../state/useCategoryProgress';
+
+export function AdhkarLinkCard(): ReactElement {
+  const { t } = useLanguage();
+  const navigation = useNavigation();
+  const categoryId = adhkarDueAt(useMinute());
+  const { done, total } = useCategoryProgress(categoryId);
+  return (
+    <LinkCard
+      testID="home-adhkar"
+      badge={categoryIcons[categoryId]}
+      title={t(`categories.name.${categoryId}`)}
+      subtitle={t('common.outOf', { done, total })}
+      onPress={() => navigation.navigate('Cards', { categoryId })}
+    />
+  );
+}
