@@ -6,6 +6,7 @@ import { layout } from '../components/layout';
 import { CardsScreen } from '../screens/cards/CardsScreen';
 import { DhikrEditorScreen } from '../screens/dhikrEditor/DhikrEditorScreen';
 import { DhikrListScreen } from '../screens/dhikrList/DhikrListScreen';
+import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import type { StackRoutes } from '../screens/routes';
 import { useAppDispatch } from '../state/hooks';
 import { syncToday } from '../state/today';
@@ -28,6 +29,8 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        {/* iOS's back gesture would take the swipe that turns to the previous page. */}
+        <Stack.Screen name="Reader" getComponent={() => ReaderScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Cards" getComponent={() => CardsScreen} />
         <Stack.Screen name="DhikrList" getComponent={() => DhikrListScreen} />
         <Stack.Screen name="DhikrEditor" getComponent={() => DhikrEditorScreen} />

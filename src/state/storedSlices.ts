@@ -1,4 +1,5 @@
 import { storedAppSettings } from './appSettings';
+import { storedBookmarks } from './bookmarks';
 import { storedFavourites } from './favourites';
 import { storedLogs } from './logs';
 import { storedNotes } from './notes';
@@ -11,6 +12,7 @@ import { storedProgress } from './progress';
 export const storedSlices = {
   appSettings: storedAppSettings,
   positions: storedPositions,
+  bookmarks: storedBookmarks,
   progress: storedProgress,
   favourites: storedFavourites,
   personal: storedPersonal,

@@ -6,6 +6,7 @@ import { useLanguage } from '../../language/LanguageProvider';
 import { weekdayOf } from '../../rules/days';
 import { useToday } from '../../state/hooks';
 import { AdhkarLinkCard } from './AdhkarLinkCard';
+import { ContinueReadingCard } from './ContinueReadingCard';
 
 export function HomeScreen(): ReactElement {
   const { format } = useLanguage();
@@ -13,6 +14,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen title={`${format.weekday(weekdayOf(today))} ${format.dayAndMonth(today, 'hijri')}`}>
       <CardStack testID="home">
+        <ContinueReadingCard />
         <AdhkarLinkCard />
       </CardStack>
     </Screen>

@@ -1,14 +1,34 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { CardStack } from '../../components/CardStack';
+import { FolderTabs } from '../../components/FolderTabs';
 import { Screen } from '../../components/Screen';
 import { useLanguage } from '../../language/LanguageProvider';
+import { BookmarkList } from './BookmarkList';
+import { JuzList, SurahList } from './ContentsLists';
+import { WayBack } from './WayBack';
+
+const lists = { surahs: SurahList, juzs: JuzList, bookmarks: BookmarkList };
+
+type Segment = keyof typeof lists;
 
 export function QuranIndexScreen(): ReactElement {
   const { t } = useLanguage();
+  const [segment, setSegment] = useState<Segment>('surahs');
+  const List = lists[segment];
   return (
-    <Screen title={t('common.tabs.Quran')}>
-      <CardStack />
+    <Screen
+      title={t('common.tabs.Quran')}
+      underTitle={
+        <FolderTabs
+          segments={Object.keys(lists) as Segment[]}
+          active={segment}
+          labelOf={(name) => t(`quran.index.segments.${name}`)}
+          onChoose={setSegment}
+        />
+      }
+    >
+      <WayBack />
+      <List />
     </Screen>
   );
 }

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { LinkCard } from '../../components/LinkCard';
+import { useLanguage } from '../../language/LanguageProvider';
+import { placeOfPage } from '../../language/pageNames';
+import { useAppSelector } from '../../state/hooks';
+import { selectPage } from '../../state/positions';
+
+export function ContinueReadingCard(): ReactElement {
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const page = useAppSelector((state) => selectPage(state, 'main'));
+  return (
+    <LinkCard
+      testID="home-continue"
+      badge={page}
+      title={language.t('quran.continue')}
+      subtitle={placeOfPage(page, language)}
+      onPress={() => navigation.navigate('Reader', { context: 'main' })}
+    />
+  );
+}

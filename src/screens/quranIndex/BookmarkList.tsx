@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+
+import { CardStack } from '../../components/CardStack';
+import { EmptyState } from '../../components/EmptyState';
+import { useLanguage } from '../../language/LanguageProvider';
+import type { Bookmark } from '../../rules/reader/bookmarks';
+import { selectBookmarks } from '../../state/bookmarks';
+import { useAppSelector } from '../../state/hooks';
+import { BookmarkRow } from './BookmarkRow';
+import { IndexList } from './IndexList';
+import { RenameDialog } from './RenameDialog';
+
+export function BookmarkList(): ReactElement {
+  const { t } = useLanguage();
+  const bookmarks = useAppSelector(selectBookmarks);
+  const [renaming, setRenaming] = useState<Bookmark>();
+  if (bookmarks.length === 0) {
+    return (
+      <CardStack>
+        <EmptyState
+          icon="bookmark-outline"
+          title={t('quran.bookmarks.emptyTitle')}
+          advice={t('quran.bookmarks.emptyAdvice')}
+          testID="no-bookmarks"
+        />
+      </CardStack>
+    );
+  }
+  return (
+    <>
+      <IndexList
+        data={bookmarks}
+        testID="index-bookmarks"
+        keyExtractor={({ page }) => String(page)}
+        // Otherwise a bookmark that returns at the top is put out of sight above the others.
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <BookmarkRow bookmark={item} onRename={setRenaming} />}
+      />
+      {renaming && <RenameDialog bookmark={renaming} onClose={() => setRenaming(undefined)} />}
+    </>
+  );
+}

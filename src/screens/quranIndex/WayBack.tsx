@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Tappable } from '../../components/Tappable';
+import { useLanguage } from '../../language/LanguageProvider';
+import { describePage } from '../../language/pageNames';
+import { useAppSelector } from '../../state/hooks';
+import { selectLeftPages } from '../../state/positions';
+import { radius, space } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+import { useOpenPage } from './useOpenPage';
+
+/** Offers the pages that recent jumps left, so a visit to a surah does not lose the reader's place. */
+export function WayBack(): ReactElement | null {
+  const language = useLanguage();
+  const { t } = language;
+  const styles = useStyles();
+  const openPage = useOpenPage();
+  const leftPages = useAppSelector(selectLeftPages);
+  if (leftPages.length === 0) return null;
+  return (
+    <View style={styles.offers} testID="way-back">
+      <AppText type="caption" tone="muted" maxScale={1.1}>
+        {t('quran.index.returnTo')}
+      </AppText>
+      {leftPages.map((page) => (
+        <Tappable
+          key={page}
+          aria-label={t('quran.index.returnToPage', { page: describePage(page, language) })}
+          testID={`way-back-${page}`}
+          style={styles.offer}
+          onPress={() => openPage(page)}
+        >
+          <AppText type="caption" tone="onAccent" maxScale={1.1} centred>
+            {t('quran.page', { page })}
+          </AppText>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((surface) => ({
+  offers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingTop: space.l,
+    paddingBottom: space.xs,
+  },
+  offer: { paddingHorizontal: space.m, borderRadius: radius.round, backgroundColor: surface.accent },
+}));

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { pageInfo } from '../../content/quran/tables';
+import { useLanguage } from '../../language/LanguageProvider';
+import { surahsOnPage } from '../../language/pageNames';
+
+/** Its height is the same on every page, so the mushaf never shifts under a swipe. */
+export function ReaderTitle({ page }: { readonly page: number }): ReactElement {
+  const language = useLanguage();
+  const { t, format } = language;
+  return (
+    <View>
+      <AppText
+        type="heading"
+        role="heading"
+        testID="reader-surahs"
+        maxScale={1}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        centred
+      >
+        {surahsOnPage(page, language)}
+      </AppText>
+      <AppText type="caption" tone="muted" maxScale={1.2} numberOfLines={1} aria-live="polite" centred>
+        {t('quran.reader.beforePageNumber', { juz: pageInfo(page).juz })}
+        <Text testID="reader-page-number">{format.number(page)}</Text>
+      </AppText>
+    </View>
+  );
+}
