@@ -1,9 +1,8 @@
 import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createFormatter } from './formatter';
 import { i18n, LOCALES } from './i18n';
-import { type Language, languages } from './language';
+import { createLanguage, type Language, languages } from './language';
 import type { Numerals } from './numerals';
 
 const LanguageContext = createContext<Language>(languages.arabic);
@@ -16,7 +15,7 @@ interface Props {
 /** Subscribes to i18next once for the whole tree, where a subscription in each list row would be slow. */
 export function LanguageProvider({ numerals, children }: Props): ReactElement {
   const { t } = useTranslation(undefined, { i18n, lng: LOCALES[numerals] });
-  const language = useMemo(() => ({ t, format: createFormatter(numerals, t) }), [numerals, t]);
+  const language = useMemo(() => createLanguage(numerals, t), [numerals, t]);
   return <LanguageContext value={language}>{children}</LanguageContext>;
 }
 

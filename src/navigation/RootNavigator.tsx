@@ -7,7 +7,10 @@ import { CardsScreen } from '../screens/cards/CardsScreen';
 import { DhikrEditorScreen } from '../screens/dhikrEditor/DhikrEditorScreen';
 import { DhikrListScreen } from '../screens/dhikrList/DhikrListScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
+import { CatchUpScreen } from '../screens/catchUp/CatchUpScreen';
+import { DayLogScreen } from '../screens/dayLog/DayLogScreen';
 import type { StackRoutes } from '../screens/routes';
+import { WirdSetupScreen } from '../screens/wirdSetup/WirdSetupScreen';
 import { useAppDispatch } from '../state/hooks';
 import { syncToday } from '../state/today';
 import { TabNavigator } from './TabNavigator';
@@ -34,6 +37,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Cards" getComponent={() => CardsScreen} />
         <Stack.Screen name="DhikrList" getComponent={() => DhikrListScreen} />
         <Stack.Screen name="DhikrEditor" getComponent={() => DhikrEditorScreen} />
+        <Stack.Screen name="WirdSetup" getComponent={() => WirdSetupScreen} />
+        <Stack.Screen name="DayLog" getComponent={() => DayLogScreen} />
+        <Stack.Screen name="CatchUp" getComponent={() => CatchUpScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

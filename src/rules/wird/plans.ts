@@ -17,6 +17,14 @@ export interface WirdPlan extends Portion {
 export const DAILY_PAGES: NumberRange = { min: 1, max: PAGE_COUNT };
 export const DEFAULT_PORTION: Portion = { dailyPages: 5, categoryIds: ['morning', 'evening'] };
 
+/** Daily pages for a hizb, a juz, and a khatma in a month or in a week. */
+export const PRESET_PAGES = {
+  hizb: 10,
+  juz: 20,
+  month: Math.ceil(PAGE_COUNT / 30),
+  week: Math.ceil(PAGE_COUNT / 7),
+} as const;
+
 export function samePortion(one: Portion, other: Portion): boolean {
   return one.dailyPages === other.dailyPages && sameCategories(one.categoryIds, other.categoryIds);
 }

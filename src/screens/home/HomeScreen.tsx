@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { CardStack } from '../../components/CardStack';
+import { CatchUpLink } from '../../components/CatchUpLink';
 import { Screen } from '../../components/Screen';
 import { useLanguage } from '../../language/LanguageProvider';
 import { weekdayOf } from '../../rules/days';
 import { useToday } from '../../state/hooks';
 import { AdhkarLinkCard } from './AdhkarLinkCard';
 import { ContinueReadingCard } from './ContinueReadingCard';
+import { MissedLogBanner } from './MissedLogBanner';
+import { WirdCard } from './WirdCard';
 
 export function HomeScreen(): ReactElement {
   const { format } = useLanguage();
@@ -14,8 +17,11 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen title={`${format.weekday(weekdayOf(today))} ${format.dayAndMonth(today, 'hijri')}`}>
       <CardStack testID="home">
+        <MissedLogBanner />
+        <WirdCard />
         <ContinueReadingCard />
         <AdhkarLinkCard />
+        <CatchUpLink />
       </CardStack>
     </Screen>
   );

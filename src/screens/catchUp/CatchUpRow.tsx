@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { layout } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { StatusMark } from '../../components/StatusMark';
+import { Tappable } from '../../components/Tappable';
+import { useLanguage } from '../../language/LanguageProvider';
+import { pagesAndCategories } from '../../language/wirdPhrases';
+import type { Day } from '../../rules/days';
+import { useAppDispatch, useAppSelector, useToday } from '../../state/hooks';
+import { markDay } from '../../state/wirdActions';
+import { selectWirdDay } from '../../state/wirdDay';
+import { space } from '../../theme/metrics';
+
+const MARKS = ['complete', 'missed'] as const;
+
+export function CatchUpRow({ day }: { readonly day: Day }): ReactElement | null {
+  const language = useLanguage();
+  const { t, format } = language;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const name = format.namedDay(day, useToday());
+  const wirdDay = useAppSelector((state) => selectWirdDay(state, day));
+  if (!wirdDay) return null;
+
+  const status = wirdDay.log?.status ?? 'unlogged';
+  const done = pagesAndCategories(language, wirdDay.effort.pagesRead, wirdDay.effort.categoriesDone);
+  const detail = wirdDay.log ? t(`wird.status.${status}`) : done && t('wird.catchUp.noted', { what: done });
+  return (
+    <Card style={styles.card}>
+      <Row spread wraps>
+        <Tappable
+          testID={`catch-up-${day}`}
+          style={styles.day}
+          onPress={() => navigation.navigate('DayLog', { day })}
+        >
+          <Row>
+            <StatusMark status={status} />
+            <View style={layout.fill}>
+              <AppText>{name}</AppText>
+              <AppText type="caption" tone="muted">
+                {detail || format.dayAndMonth(day, 'hijri')}
+              </AppText>
+            </View>
+          </Row>
+        </Tappable>
+        <Row role="radiogroup" aria-label={name}>
+          {MARKS.map((mark) => (
+            <Chip
+              key={mark}
+              role="radio"
+              aria-checked={status === mark}
+              aria-label={t('wird.catchUp.mark', { mark: t(`wird.catchUp.${mark}`), day: name })}
+              label={t(`wird.catchUp.${mark}`)}
+              filled={status === mark}
+              testID={`catch-up-${mark}-${day}`}
+              onPress={() => dispatch(markDay(day, mark))}
+            />
+          ))}
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.xs },
+  day: { flexGrow: 1, flexBasis: 170 },
+});

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { CardStack } from '../../components/CardStack';
+import { Screen } from '../../components/Screen';
+import { useLanguage } from '../../language/LanguageProvider';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { markDay } from '../../state/wirdActions';
+import { selectDaysToCatchUp } from '../../state/wirdDay';
+import type { ScreenProps } from '../routes';
+import { CatchUpRow } from './CatchUpRow';
+
+export function CatchUpScreen({ navigation }: ScreenProps<'CatchUp'>): ReactElement {
+  const { t } = useLanguage();
+  const dispatch = useAppDispatch();
+  const unlogged = useAppSelector(selectDaysToCatchUp);
+  // Marked days stay listed, so no row moves under the finger and a slip can be put right.
+  const [days] = useState(unlogged);
+  const rest = days.filter((day) => unlogged.includes(day));
+
+  return (
+    <Screen
+      title={t('wird.catchUp.title')}
+      goesBack
+      footer={
+        rest.length > 0 ? (
+          <Button
+            label={t('wird.catchUp.completeRest')}
+            kind="outlined"
+            testID="catch-up-complete-rest"
+            onPress={() => rest.forEach((day) => dispatch(markDay(day, 'complete')))}
+          />
+        ) : (
+          <Button label={t('wird.catchUp.done')} testID="catch-up-done" onPress={() => navigation.goBack()} />
+        )
+      }
+    >
+      <CardStack>
+        <AppText type="caption" tone="muted" centred>
+          {t('wird.catchUp.advice')}
+        </AppText>
+        {days.map((day) => (
+          <CatchUpRow key={day} day={day} />
+        ))}
+      </CardStack>
+    </Screen>
+  );
+}

@@ -1,0 +1,138 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CardStack } from '../../components/CardStack';
+import { CategoryTicks } from '../../components/CategoryTicks';
+import { CheckRow } from '../../components/CheckRow';
+import { IconButton } from '../../components/IconButton';
+import { PagesStepper } from '../../components/PagesStepper';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { useLanguage } from '../../language/LanguageProvider';
+import { pagesAndCategories } from '../../language/wirdPhrases';
+import type { Day } from '../../rules/days';
+import { LOGGED_PAGES, statusOf } from '../../rules/wird/logs';
+import type { WirdDay } from '../../state/wirdDay';
+import { DayChooser } from './DayChooser';
+import { Outcome } from './Outcome';
+import { useDayLogForm } from './useDayLogForm';
+
+interface Props {
+  readonly wirdDay: WirdDay;
+  readonly onChooseDay: (day: Day) => void;
+}
+
+export function DayLogEditor({ wirdDay, onChooseDay }: Props): ReactElement {
+  const language = useLanguage();
+  const { t, format } = language;
+  const { day, log, noted } = wirdDay;
+  const form = useDayLogForm(wirdDay);
+  const { control, portion, effort, newPlan } = form;
+  const isProposed = !log && statusOf(wirdDay.effort, portion) !== 'missed';
+
+  return (
+    <Screen
+      title={t('wird.log.title')}
+      goesBack
+      action={
+        log && (
+          <IconButton
+            icon="trash-outline"
+            label={t('wird.log.delete')}
+            testID="log-delete"
+            onPress={form.remove}
+          />
+        )
+      }
+      footer={
+        <>
+          {effort && <Outcome effort={effort} portion={portion} />}
+          <Row>
+            <Button label={t('common.save')} testID="log-save" style={styles.save} onPress={form.save} />
+            <Button
+              label={t('wird.log.completeAll')}
+              kind="outlined"
+              testID="log-complete-all"
+              style={styles.completeAll}
+              onPress={form.saveWholePortion}
+            />
+          </Row>
+        </>
+      }
+    >
+      <CardStack>
+        <DayChooser day={day} onChoose={(chosen) => form.guarded(() => onChooseDay(chosen))} />
+        {isProposed && (
+          <AppText type="caption" tone="muted" centred testID="log-proposed">
+            {t('wird.log.proposed')}
+          </AppText>
+        )}
+        {newPlan && (
+          <Card>
+            <AppText type="caption" tone="muted">
+              {t('wird.log.newPlan', {
+                plan: pagesAndCategories(language, newPlan.dailyPages, newPlan.categoryIds),
+              })}
+            </AppText>
+            <Controller
+              control={control}
+              name="usesNewPlan"
+              render={({ field }) => (
+                <CheckRow
+                  label={t('wird.log.useNewPlan')}
+                  checked={field.value}
+                  testID="log-new-plan"
+                  onChange={field.onChange}
+                />
+              )}
+            />
+          </Card>
+        )}
+        <Card title={t('wird.log.pages')} aside={t('wird.log.target', { pages: portion.dailyPages })}>
+          <PagesStepper
+            control={control}
+            name="pages"
+            label={t('wird.log.pages')}
+            range={LOGGED_PAGES}
+            testID="log-pages"
+          />
+          {noted.pagesRead > 0 && (
+            <AppText type="caption" tone="muted">
+              {t('wird.log.notedPages', { pages: format.count('pages', noted.pagesRead, 'oblique') })}
+            </AppText>
+          )}
+        </Card>
+        {portion.categoryIds.length > 0 && (
+          <Card title={t('wird.adhkar')}>
+            <Controller
+              control={control}
+              name="categoriesDone"
+              render={({ field }) => (
+                <CategoryTicks
+                  offered={portion.categoryIds}
+                  ticked={field.value}
+                  noteOf={(id) =>
+                    noted.categoriesDone.includes(id) ? t('wird.log.notedCategory') : undefined
+                  }
+                  testID="log-category"
+                  onChange={field.onChange}
+                />
+              )}
+            />
+          </Card>
+        )}
+      </CardStack>
+      {form.leaveDialog}
+    </Screen>
+  );
+}
+
+// Side by side, so that both stay in view above the keyboard on a small phone.
+const styles = StyleSheet.create({
+  save: { flexGrow: 1, alignSelf: 'stretch' },
+  completeAll: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch' },
+});

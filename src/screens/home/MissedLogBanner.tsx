@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { layout } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { Tappable } from '../../components/Tappable';
+import { useLanguage } from '../../language/LanguageProvider';
+import { shiftDay } from '../../rules/days';
+import { useAppDispatch, useAppSelector, useToday } from '../../state/hooks';
+import { dismissReminder } from '../../state/wirdActions';
+import { selectRemindsOfYesterday } from '../../state/wirdDay';
+import { space } from '../../theme/metrics';
+import { themedStyles } from '../../theme/theme';
+
+export function MissedLogBanner(): ReactElement | null {
+  const { t } = useLanguage();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const styles = useStyles();
+  const today = useToday();
+  if (!useAppSelector(selectRemindsOfYesterday)) return null;
+  return (
+    <Card style={styles.banner}>
+      <Row>
+        <Tappable
+          testID="home-missed-banner"
+          style={layout.fill}
+          onPress={() => navigation.navigate('DayLog', { day: shiftDay(today, -1) })}
+        >
+          <Row>
+            <Icon name="create-outline" size={22} />
+            <AppText style={layout.fill}>{t('wird.home.reminder')}</AppText>
+          </Row>
+        </Tappable>
+        <IconButton
+          icon="close"
+          label={t('wird.home.dismiss')}
+          testID="home-missed-dismiss"
+          onPress={() => dispatch(dismissReminder())}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((_surface, palette) => ({
+  banner: { backgroundColor: palette.partialFill, paddingVertical: space.xs, paddingEnd: space.xs },
+}));

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { layout } from '../../components/layout';
+import { LinkCard } from '../../components/LinkCard';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row } from '../../components/Row';
+import { StatusMark } from '../../components/StatusMark';
+import { useLanguage } from '../../language/LanguageProvider';
+import { currentStreak, streakAtStake } from '../../rules/wird/streak';
+import { useAppSelector } from '../../state/hooks';
+import { selectLogs } from '../../state/logs';
+import { selectWirdToday, type WirdDay } from '../../state/wirdDay';
+import { LogTodayButton } from './LogTodayButton';
+
+export function WirdCard(): ReactElement {
+  const { t } = useLanguage();
+  const navigation = useNavigation();
+  const wirdDay = useAppSelector(selectWirdToday);
+  if (wirdDay) return <TodaysWird wirdDay={wirdDay} />;
+  return (
+    <LinkCard
+      badge="calendar-outline"
+      title={t('wird.invitation.title')}
+      subtitle={t('wird.invitation.advice')}
+      testID="home-set-up-wird"
+      onPress={() => navigation.navigate('WirdSetup')}
+    />
+  );
+}
+
+function TodaysWird({ wirdDay }: { readonly wirdDay: WirdDay }): ReactElement {
+  const { t, format } = useLanguage();
+  const navigation = useNavigation();
+  const logs = useAppSelector(selectLogs);
+  const { day, log, portion, effort } = wirdDay;
+  const streak = currentStreak(logs, day);
+  const atStake = streakAtStake(logs, day);
+  const days = (count: number): string => format.count('days', count, 'oblique');
+
+  return (
+    <Card
+      title={t('wird.home.title')}
+      aside={streak > 0 ? t('wird.home.streak', { days: days(streak) }) : undefined}
+      testID="home-wird"
+    >
+      <Row spread wraps>
+        <AppText>{t('wird.home.pages')}</AppText>
+        <AppText testID="home-wird-pages">
+          {t('common.outOf', { done: effort.pagesRead, total: portion.dailyPages })}
+        </AppText>
+      </Row>
+      <ProgressBar done={effort.pagesRead} total={portion.dailyPages} label={t('wird.home.pages')} />
+      <Row wraps>
+        {portion.categoryIds.map((categoryId) => {
+          const done = effort.categoriesDone.includes(categoryId);
+          const name = t(`categories.name.${categoryId}`);
+          return (
+            <Chip
+              key={categoryId}
+              label={t(`categories.shortName.${categoryId}`)}
+              aria-label={done ? t('wird.home.categoryDone', { name }) : name}
+              icon={done ? 'checkmark' : undefined}
+              filled={done}
+              testID={`home-wird-${categoryId}`}
+              onPress={() => navigation.navigate('Cards', { categoryId })}
+            />
+          );
+        })}
+      </Row>
+      {log && (
+        <Row>
+          <StatusMark status={log.status} />
+          <AppText type="caption" tone="muted" aria-live="polite" style={layout.fill}>
+            {t('wird.home.logged', { status: t(`wird.status.${log.status}`) })}
+            {atStake > 0 && `. ${t('wird.streakAtStake', { days: days(atStake) })}`}
+          </AppText>
+        </Row>
+      )}
+      <LogTodayButton wirdDay={wirdDay} />
+    </Card>
+  );
+}
