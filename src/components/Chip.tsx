@@ -11,16 +11,17 @@ interface Props extends TappableProps {
   readonly label: string;
   readonly filled?: boolean;
   readonly icon?: IconName;
+  readonly maxScale?: number;
 }
 
-export function Chip({ label, filled = false, icon, ...tappableProps }: Props): ReactElement {
+export function Chip({ label, filled = false, icon, maxScale, ...tappableProps }: Props): ReactElement {
   const styles = useStyles();
   const tone = filled ? 'onAccent' : 'ink';
   return (
     <Tappable {...tappableProps} style={styles.target}>
       <View style={[styles.chip, filled && styles.filled]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <AppText type="caption" tone={tone} style={styles.label}>
+        <AppText type="caption" tone={tone} maxScale={maxScale} style={styles.label}>
           {label}
         </AppText>
       </View>

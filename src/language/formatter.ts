@@ -12,6 +12,8 @@ export interface Formatter {
   number(value: number): string;
   /** A built-in text that holds Western digits, such as a hadith's number. */
   digits(text: string): string;
+  /** «٢ / ٣». It reads in the direction of its numerals. */
+  fraction(done: number, total: number): string;
   /** A share from 0 to 1, as a whole percentage. */
   percent(share: number): string;
   /** «٣ صفحات». Pass "oblique" after a preposition or a verb. */
@@ -45,6 +47,8 @@ export function createFormatter(numerals: Numerals, t: TFunction): Formatter {
     // The mark keeps a minus sign beside its digits in right-to-left text.
     number: (value) => (value < 0 && numerals === 'western' ? LEFT_TO_RIGHT_MARK : '') + digits(value),
     digits,
+    // With no spaces, the two numbers form one left-to-right run.
+    fraction: (done, total) => digits([done, total].join(numerals === 'arabic' ? ' / ' : '/')),
     // Rounding to six places first keeps 0.145 from being read as 14.4999….
     percent: (share) =>
       digits(Math.round(Number((share * 100).toFixed(6)))) + (numerals === 'arabic' ? '٪' : '%'),

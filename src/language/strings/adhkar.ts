@@ -1,5 +1,4 @@
 export const adhkar = {
-  fraction: '{{done}} / {{total}}',
   items_zero: 'لا أذكار بعد',
   items_one: 'ذكر واحد',
   items_two: 'ذكران',
@@ -7,11 +6,15 @@ export const adhkar = {
   items_many: '{{count}} ذكرًا',
   items_other: '{{count}} ذكر',
   doneOf: 'أتممتَ {{done}} من {{total}}',
+  countOf: 'العدد {{done}} من {{total}}',
+  countAlone: 'العدد {{done}}',
   cards: {
     position: 'الذكر {{done}} من {{total}}',
     progress: 'الأذكار التي أتممتها',
     count: '{{spoken}}، عُدّ مرة',
     finished: 'تقبّل الله منك',
+    longFraction: '{{done}}\nمن {{total}}',
+    more: 'البقية',
     source: 'المصدر',
     undo: 'تراجع عن آخر عدّ',
     reset: 'تصفير العدّاد',

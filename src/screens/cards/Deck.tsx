@@ -22,11 +22,10 @@ interface Props {
 
 /** Reads no count itself, so a tap renders only the parts that show one. */
 export function Deck({ categoryId, cards, openingIndex }: Props): ReactElement {
-  const { t } = useLanguage();
+  const { t, format } = useLanguage();
   const { pager, index, arrive, advance, stay, rewind } = useDeckPlace(cards.length, openingIndex);
   useStayAwake();
   const current = cards[index];
-  const position = { done: index + 1, total: cards.length };
 
   const renderCard = (page: number): ReactElement | undefined =>
     cards[page] && <DhikrCard dhikr={cards[page]} isCurrent={page === index} onReachTarget={advance} />;
@@ -40,10 +39,10 @@ export function Deck({ categoryId, cards, openingIndex }: Props): ReactElement {
           type="caption"
           maxScale={1.2}
           testID="cards-position"
-          aria-label={t('adhkar.cards.position', position)}
+          aria-label={t('adhkar.cards.position', { done: index + 1, total: cards.length })}
           style={styles.position}
         >
-          {t('adhkar.fraction', position)}
+          {format.fraction(index + 1, cards.length)}
         </AppText>
       }
       footer={current && <CardControls dhikr={current} onTakeBack={stay} />}

@@ -44,6 +44,7 @@ export function DeckProgress({ categoryId, onRestart }: Props): ReactElement {
       <Chip
         testID="cards-restart"
         label={t('adhkar.restart.action')}
+        maxScale={1.2}
         filled={finished && canRestart}
         disabled={!canRestart}
         onPress={finished ? restart : () => setAsking(true)}

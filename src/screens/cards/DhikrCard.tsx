@@ -11,8 +11,9 @@ import { MULK_DHIKR_ID } from '../../content/adhkar/catalogue';
 import type { Dhikr } from '../../content/adhkar/types';
 import { tick } from '../../device/haptics';
 import { useLanguage } from '../../language/LanguageProvider';
+import { selectIsDone } from '../../state/adhkar';
 import { countOnce } from '../../state/counting';
-import { useAppDispatch } from '../../state/hooks';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { radius, space } from '../../theme/metrics';
 import { CardBody } from './CardBody';
 import { CountStar } from './CountStar';
@@ -31,6 +32,7 @@ export const DhikrCard = memo(function DhikrCard({ dhikr, isCurrent, onReachTarg
   const navigation = useNavigation();
   const { touchWatchers, unlessDragged } = useTapGuard();
   const isMulk = dhikr.id === MULK_DHIKR_ID;
+  const isMulkUnread = useAppSelector((state) => isMulk && !selectIsDone(state, dhikr));
 
   const count = unlessDragged(() => {
     if (!isCurrent || dispatch(countOnce(dhikr)) !== 'reachedTarget') return;
@@ -47,7 +49,7 @@ export const DhikrCard = memo(function DhikrCard({ dhikr, isCurrent, onReachTarg
         footer={
           <Row centred>
             <CountStar dhikr={dhikr} testID={isCurrent ? 'dhikr-count' : undefined} onPress={count} />
-            {isMulk && (
+            {isMulkUnread && (
               <Button kind="outlined" label={t('adhkar.cards.mulkRead')} testID="mulk-read" onPress={count} />
             )}
           </Row>

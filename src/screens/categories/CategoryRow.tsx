@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { AppText } from '../../components/AppText';
 import { BadgeRow } from '../../components/BadgeRow';
 import { categoryIcons } from '../../components/categoryIcons';
-import { DoneFraction } from '../../components/DoneFraction';
+import { Icon } from '../../components/Icon';
 import type { CategoryId } from '../../content/categories';
 import { useLanguage } from '../../language/LanguageProvider';
 import { useCategoryProgress } from '../../state/useCategoryProgress';
 
 export function CategoryRow({ categoryId }: { readonly categoryId: CategoryId }): ReactElement {
-  const { t } = useLanguage();
+  const { t, format } = useLanguage();
   const navigation = useNavigation();
-  const progress = useCategoryProgress(categoryId);
-  const { done, total } = progress;
+  const { done, total, finished } = useCategoryProgress(categoryId);
   const title = t(`categories.name.${categoryId}`);
   const size = t('adhkar.items', { count: total });
 
@@ -28,7 +28,14 @@ export function CategoryRow({ categoryId }: { readonly categoryId: CategoryId })
       badge={categoryIcons[categoryId]}
       title={title}
       subtitle={size}
-      trailing={<DoneFraction {...progress} testID={`category-${categoryId}-progress`} />}
+      trailing={
+        <>
+          {finished && <Icon name="checkmark-circle" size={20} tone="accent" />}
+          <AppText tone="muted" maxScale={1.3} testID={`category-${categoryId}-progress`}>
+            {format.fraction(done, total)}
+          </AppText>
+        </>
+      }
       onPress={open}
     />
   );

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { BadgeRow } from '../../components/BadgeRow';
-import { DoneFraction } from '../../components/DoneFraction';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import { Row } from '../../components/Row';
 import type { Dhikr } from '../../content/adhkar/types';
 import type { CategoryId } from '../../content/categories';
+import { countInWords } from '../../language/countInWords';
 import { useLanguage } from '../../language/LanguageProvider';
 import { openingWords } from '../../rules/personalDhikr';
 import { selectCount, selectIsDone } from '../../state/adhkar';
@@ -21,21 +22,27 @@ interface Props {
 }
 
 export function DhikrRow({ dhikr, number, listedIn }: Props): ReactElement {
-  const { t, format } = useLanguage();
+  const language = useLanguage();
+  const { t, format } = language;
   const navigation = useNavigation();
   const styles = useStyles();
   const count = useAppSelector((state) => selectCount(state, dhikr));
   const isDone = useAppSelector((state) => selectIsDone(state, dhikr));
   const title =
     dhikr.title === null ? openingWords(dhikr.passages[0]?.text ?? '') : format.digits(dhikr.title);
+  const details = [
+    countInWords(language, count, dhikr.targetCount),
+    ...(dhikr.categoryId === listedIn ? [] : [t(`categories.name.${dhikr.categoryId}`)]),
+  ];
   return (
     <Row style={styles.row}>
       <BadgeRow
         testID="dhikr-row"
+        aria-label={[title, ...details].join('، ')}
         badge={number}
         title={title}
-        subtitle={dhikr.categoryId === listedIn ? undefined : t(`categories.name.${dhikr.categoryId}`)}
-        trailing={<DoneFraction done={count} total={dhikr.targetCount} finished={isDone} />}
+        subtitle={dhikr.personal ? details.join('، ') : undefined}
+        trailing={isDone && <Icon name="checkmark-circle" size={20} tone="accent" />}
         divided={false}
         style={layout.fill}
         onPress={() => navigation.navigate('Cards', { categoryId: listedIn, dhikrId: dhikr.id })}
