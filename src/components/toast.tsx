@@ -60,7 +60,10 @@ const config: ToastConfig = {
 
 /** Stands clear of the tab bar and of a form's buttons. */
 export function ToastHost(): ReactElement {
-  return <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 84} />;
+  // Without a type, the library mounts its own empty toast, which is wider than a small phone.
+  return (
+    <Toast config={config} type="message" position="bottom" bottomOffset={useSafeAreaInsets().bottom + 84} />
+  );
 }
 
 const useStyles = themedStyles((_surface, palette) => ({
