@@ -7,6 +7,7 @@ import { storedPersonal } from './personal';
 import { storedPlan } from './plan';
 import { storedPositions } from './positions';
 import { storedProgress } from './progress';
+import { storedStatsView } from './statsView';
 
 /** Each of these is kept under a key of its own. A name here is part of the storage format. */
 export const storedSlices = {
@@ -19,6 +20,7 @@ export const storedSlices = {
   plan: storedPlan,
   logs: storedLogs,
   notes: storedNotes,
+  statsView: storedStatsView,
 };
 
 export type StoredSliceName = keyof typeof storedSlices;

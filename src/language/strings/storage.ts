@@ -16,6 +16,7 @@ export const storage = {
     plan: 'خطط الورد',
     logs: 'سجلات الورد',
     notes: 'بيانات ما أنجزته في التطبيق',
+    statsView: 'خيارات عرض الإحصاءات',
 
     prayerSettings: 'إعدادات الصلاة',
   },

@@ -1,0 +1,41 @@
+import { PAGE_COUNT } from '../../content/quran/tables';
+import { monthOf, monthRange, RAMADAN } from '../calendars';
+import { type Day, daysBetween, shiftDay } from '../days';
+import { entryOn, type Ledger } from './ledger';
+import { LONG_WINDOW, windowEndingOn } from './totals';
+
+export interface Forecast {
+  /** Pages a day. */
+  readonly pace: number;
+  readonly finish: Day;
+}
+
+export interface RamadanGoal {
+  readonly duringRamadan: boolean;
+  /** The eve of the next Ramadan, or the last day of this one. */
+  readonly deadline: Day;
+  readonly dailyPages: number;
+}
+
+/** When the khatma ends at the recent pace, or null when there is no pace. */
+export function forecastFrom(ledger: Ledger, page: number): Forecast | null {
+  const firstLogIndex = ledger.entries.findIndex((entry) => entry.status !== 'unlogged');
+  const days = Math.min(LONG_WINDOW, ledger.entries.length - firstLogIndex);
+  const { pages } = windowEndingOn(ledger, ledger.today, days);
+  if (pages === 0) return null;
+  return {
+    pace: pages / days,
+    finish: shiftDay(ledger.today, Math.ceil(((PAGE_COUNT - page) * days) / pages)),
+  };
+}
+
+export function ramadanGoalFrom(ledger: Ledger, page: number): RamadanGoal {
+  const { today } = ledger;
+  const { calendar, year, month } = monthOf('hijri', today);
+  const duringRamadan = month === RAMADAN;
+  const ramadan = monthRange({ calendar, year: month > RAMADAN ? year + 1 : year, month: RAMADAN });
+  const deadline = duringRamadan ? ramadan.last : shiftDay(ramadan.first, -1);
+  // Today is still a day to read in until it has pages, and always when it is the last.
+  const daysLeft = Math.max(1, daysBetween(today, deadline) + (entryOn(ledger, today).pagesRead > 0 ? 0 : 1));
+  return { duringRamadan, deadline, dailyPages: Math.ceil((PAGE_COUNT - page) / daysLeft) };
+}

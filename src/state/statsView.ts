@@ -1,0 +1,37 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod/v3';
+
+import type { CalendarName } from '../rules/calendars';
+import type { StoredSlice } from './storage/persistSlice';
+import type { RootState } from './store';
+
+export const CALENDAR_NAMES = ['gregorian', 'hijri'] as const satisfies CalendarName[];
+
+const schema = z.object({
+  /** Whose months and years the Wird tab goes by. */
+  calendar: z.enum(CALENDAR_NAMES),
+});
+
+type StatsView = z.infer<typeof schema>;
+
+const defaults: StatsView = { calendar: 'gregorian' };
+
+const slice = createSlice({
+  name: 'statsView',
+  initialState: defaults,
+  reducers: {
+    calendarChosen(view, { payload }: PayloadAction<CalendarName>) {
+      view.calendar = payload;
+    },
+  },
+});
+
+export const { calendarChosen } = slice.actions;
+export const storedStatsView: StoredSlice<StatsView> = {
+  version: 1,
+  schema,
+  defaults,
+  reducer: slice.reducer,
+};
+
+export const selectCalendar = (state: RootState): CalendarName => state.statsView.calendar;
