@@ -1,4 +1,4 @@
-import { type CalendarName, type Month, monthOf, monthRange, MONTHS_IN_YEAR } from '../calendars';
+import { type CalendarName, type Month, monthOf, monthRange, MONTHS_IN_YEAR, shiftMonth } from '../calendars';
 import { type Day, type DayRange, DAYS_IN_WEEK, daysIn, shiftDay, weekdayOf } from '../days';
 
 export const PERIOD_UNITS = ['day', 'week', 'month', 'year'] as const;
@@ -21,6 +21,13 @@ export function overlaps(one: DayRange, other: DayRange): boolean {
 
 export function monthsOfYear(calendar: CalendarName, year: number): Month[] {
   return Array.from({ length: MONTHS_IN_YEAR }, (_, index) => ({ calendar, year, month: index + 1 }));
+}
+
+/** A past year's months, or for the present year the twelve that end with today's. */
+export function monthsAtAGlance(calendar: CalendarName, year: number, today: Day): Month[] {
+  const present = monthOf(calendar, today);
+  const stillToCome = year === present.year ? MONTHS_IN_YEAR - present.month : 0;
+  return monthsOfYear(calendar, year).map((month) => shiftMonth(month, -stillToCome));
 }
 
 /** A day near the middle of the year. */

@@ -1,14 +1,52 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 
-import { CardStack } from '../../components/CardStack';
+import { FolderTabs } from '../../components/FolderTabs';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useLanguage } from '../../language/LanguageProvider';
+import { History } from './history/History';
+import { Statistics } from './statistics/Statistics';
+import { Summary } from './summary/Summary';
+import { useShownDay } from './useShownDay';
+
+const SEGMENTS = ['summary', 'statistics', 'history'] as const;
 
 export function WirdScreen(): ReactElement {
   const { t } = useLanguage();
+  const navigation = useNavigation();
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('summary');
+  const calendarPlace = useShownDay();
   return (
-    <Screen title={t('common.tabs.Wird')}>
-      <CardStack />
+    <Screen
+      title={t('common.tabs.Wird')}
+      action={
+        <IconButton
+          icon="options-outline"
+          label={t('wird.setup.open')}
+          testID="wird-open-setup"
+          onPress={() => navigation.navigate('WirdSetup')}
+        />
+      }
+      underTitle={
+        <FolderTabs
+          segments={SEGMENTS}
+          active={segment}
+          labelOf={(name) => t(`stats.segments.${name}`)}
+          onChoose={setSegment}
+        />
+      }
+    >
+      {segment === 'summary' && <Summary calendarPlace={calendarPlace} />}
+      {segment === 'statistics' && (
+        <Statistics
+          onOpenMonth={(month) => {
+            calendarPlace.showMonth(month);
+            setSegment('summary');
+          }}
+        />
+      )}
+      {segment === 'history' && <History />}
     </Screen>
   );
 }

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Row } from '../../components/Row';
+import { StatusMark } from '../../components/StatusMark';
+import { useLanguage } from '../../language/LanguageProvider';
+import { DAY_STATUSES } from '../../rules/wird/logs';
+import { space } from '../../theme/metrics';
+
+interface Key {
+  readonly mark: ReactElement;
+  readonly label: string;
+}
+
+export function Legend({ keys }: { readonly keys: readonly Key[] }): ReactElement {
+  return (
+    <Row wraps centred style={styles.legend}>
+      {keys.map(({ mark, label }) => (
+        <Row key={label} style={styles.key}>
+          {mark}
+          <AppText type="tiny" tone="muted" maxScale={2}>
+            {label}
+          </AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+export function StatusLegend(): ReactElement {
+  const { t } = useLanguage();
+  return (
+    <Legend
+      keys={DAY_STATUSES.map((status) => ({
+        mark: <StatusMark status={status} />,
+        label: t(`wird.status.${status}`),
+      }))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ legend: { columnGap: space.l }, key: { columnGap: 6 } });

@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+
+import { Card } from '../../../components/Card';
+import { ChoiceChips } from '../../../components/ChoiceChips';
+import { PERIOD_UNITS, type PeriodUnit } from '../../../rules/stats/periods';
+import type { Period } from '../../../rules/stats/totals';
+import { usePhrases } from '../usePhrases';
+import { type Reading, TargetLegend } from './BarChart';
+import { PeriodChart } from './PeriodChart';
+
+export function PagesCard(): ReactElement {
+  const phrases = usePhrases();
+  const { t, format } = phrases;
+  const [unit, setUnit] = useState<PeriodUnit>('day');
+  const read = ({ pages, target }: Period): Reading => ({
+    value: pages,
+    target,
+    figure: pages > 0 ? format.number(pages) : '',
+    detail:
+      target > 0
+        ? t('stats.pages.againstTarget', { pages: phrases.pages(pages), target })
+        : phrases.pages(pages),
+  });
+  return (
+    <Card
+      title={t('stats.pages.title')}
+      aside={
+        <ChoiceChips
+          label={t('stats.pages.unit')}
+          options={PERIOD_UNITS}
+          chosen={unit}
+          labelOf={(option) => t(`stats.pages.units.${option}`)}
+          testID="pages-unit"
+          onChoose={setUnit}
+        />
+      }
+    >
+      <PeriodChart unit={unit} read={read} totalName={t('stats.pages.total')} testID="pages-chart" />
+      <TargetLegend />
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { dailyMean } from '../../../rules/stats/habits';
+import { useAppSelector } from '../../../state/hooks';
+import { selectBestDay, selectBestStreaks, selectWeekdayHabits } from '../../../state/stats';
+import { Facts } from '../Facts';
+import { usePhrases } from '../usePhrases';
+import { ShareRow } from './ShareRow';
+
+export function RecordsCard(): ReactElement {
+  const { t, format, date, span, pages } = usePhrases();
+  const streaks = useAppSelector(selectBestStreaks);
+  const bestDay = useAppSelector(selectBestDay);
+  const mean = dailyMean(useAppSelector(selectWeekdayHabits));
+  const [longest] = streaks;
+  return (
+    <Card title={t('stats.records.streaks')}>
+      {longest ? (
+        streaks.map((streak, place) => (
+          <ShareRow
+            key={place}
+            name={span(streak)}
+            share={streak.length / longest.length}
+            figure={format.count('days', streak.length)}
+            testID={`best-streak-${place + 1}`}
+          />
+        ))
+      ) : (
+        <AppText type="caption" tone="muted">
+          {t('stats.explain.noLongest')}
+        </AppText>
+      )}
+      {bestDay && (
+        <Facts
+          facts={[
+            { name: t('stats.records.mean'), value: pages(mean), testID: 'daily-mean' },
+            {
+              name: t('stats.records.bestDay'),
+              value: pages(bestDay.pages),
+              note: date(bestDay.day),
+              testID: 'best-day',
+            },
+          ]}
+        />
+      )}
+    </Card>
+  );
+}

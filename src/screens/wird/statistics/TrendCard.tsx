@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Row';
+import { type Period, ratio, type Window, windowBefore } from '../../../rules/stats/totals';
+import { useAppSelector } from '../../../state/hooks';
+import { selectLedger, selectSummary } from '../../../state/stats';
+import { space } from '../../../theme/metrics';
+import { usePhrases } from '../usePhrases';
+import type { Reading } from './BarChart';
+import { PeriodChart } from './PeriodChart';
+import { ShareRow } from './ShareRow';
+
+export function TrendCard(): ReactElement {
+  const { t, format, clauses, completeOf } = usePhrases();
+  const { shortWindow, longWindow } = useAppSelector(selectSummary);
+  const read = (period: Period): Reading => {
+    const value = ratio(period.completeDays, period.days);
+    const figure = format.percent(value);
+    return { value, figure, detail: clauses([figure, completeOf(period)]) };
+  };
+  return (
+    <Card title={t('stats.trend.title')}>
+      <Row wraps style={styles.comparisons}>
+        <Comparison recent={shortWindow} />
+        <Comparison recent={longWindow} />
+      </Row>
+      <PeriodChart
+        unit="month"
+        read={read}
+        totalName={t('stats.trend.total')}
+        ceiling={1}
+        testID="trend-chart"
+      />
+    </Card>
+  );
+}
+
+function Comparison({ recent }: { readonly recent: Window }): ReactElement {
+  const { t, format } = usePhrases();
+  const earlier = windowBefore(useAppSelector(selectLedger), recent);
+  return (
+    <View style={styles.comparison}>
+      <ShareRow
+        name={t('stats.figures.lastDays', { days: format.count('days', recent.length, 'oblique') })}
+        share={recent.completion}
+        figure={format.percent(recent.completion)}
+        testID={`trend-last-${recent.length}`}
+      />
+      <ShareRow
+        faint
+        name={t('stats.trend.before')}
+        share={earlier.completion}
+        figure={earlier.days > 0 ? format.percent(earlier.completion) : t('stats.trend.notBegun')}
+        testID={`trend-before-${recent.length}`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  comparisons: { alignItems: 'flex-start', columnGap: space.xl, rowGap: space.m },
+  comparison: { flexGrow: 1, flexBasis: 130, gap: space.xs },
+});

@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { Row } from '../../../components/Row';
+import { StarBadge } from '../../../components/StarBadge';
+import { Tappable, type TappableProps } from '../../../components/Tappable';
+import { useAppSelector } from '../../../state/hooks';
+import { selectBestStreaks, selectSummary } from '../../../state/stats';
+import { radius, space } from '../../../theme/metrics';
+import { SurfaceContext, themedStyles } from '../../../theme/theme';
+import { usePhrases } from '../usePhrases';
+import { describeFigures, type FigureName } from './describeFigures';
+
+const TILE_ROWS = [
+  ['longest-streak', 'total-pages'],
+  ['rate-7', 'rate-30'],
+] as const;
+
+/** The five headline figures. Pressing one explains it. */
+export function Figures(): ReactElement {
+  const phrases = usePhrases();
+  const { t, format } = phrases;
+  const styles = useStyles();
+  const summary = useAppSelector(selectSummary);
+  const [longest] = useAppSelector(selectBestStreaks);
+  const [explained, setExplained] = useState<FigureName | null>(null);
+  const figures = describeFigures(phrases, summary, longest);
+  const close = (): void => setExplained(null);
+  const control = (name: FigureName): TappableProps => ({
+    'aria-label': phrases.named(figures[name].title, figures[name].value),
+    accessibilityHint: t('stats.figures.hint'),
+    onPress: () => setExplained(name),
+  });
+  const current = figures['current-streak'];
+
+  return (
+    <>
+      <View style={styles.figures}>
+        <SurfaceContext value="card">
+          <Tappable style={styles.starTile} {...control('current-streak')}>
+            <StarBadge size={84}>
+              <AppText
+                type="figure"
+                tone="accent"
+                scale={current.value.length > 2 ? 1 : 1.3}
+                maxScale={1}
+                testID="stat-current-streak"
+              >
+                {current.value}
+              </AppText>
+            </StarBadge>
+            <AppText type="caption" maxScale={1.3} centred>
+              {current.title}
+            </AppText>
+          </Tappable>
+        </SurfaceContext>
+        <View style={styles.tiles}>
+          {TILE_ROWS.map((names) => (
+            <Row key={names[0]} style={styles.tileRow}>
+              {names.map((name) => (
+                <Tappable key={name} style={styles.tile} {...control(name)}>
+                  <AppText type="figure" maxScale={1.2} centred testID={`stat-${name}`}>
+                    {figures[name].value}
+                  </AppText>
+                  <AppText type="tiny" maxScale={1.5} centred>
+                    {figures[name].title}
+                  </AppText>
+                </Tappable>
+              ))}
+            </Row>
+          ))}
+        </View>
+      </View>
+      {summary.streakAtStake > 0 && (
+        <AppText type="caption" centred testID="streak-at-stake">
+          {t('wird.streakAtStake', { days: format.count('days', summary.streakAtStake, 'oblique') })}
+        </AppText>
+      )}
+      {explained && (
+        <Dialog
+          title={figures[explained].title}
+          onClose={close}
+          actions={<Button label={t('common.close')} testID="explanation-close" onPress={close} />}
+        >
+          <AppText type="display" tone="accent" centred>
+            {figures[explained].value}
+          </AppText>
+          <AppText centred testID="explanation">
+            {figures[explained].explain()}
+          </AppText>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((surface, palette) => ({
+  figures: { flexDirection: 'row', gap: space.s },
+  starTile: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: palette.card.background,
+  },
+  tiles: { flex: 2.15, gap: space.s },
+  tileRow: { flexGrow: 1, alignItems: 'stretch' },
+  tile: { flex: 1, padding: 2, borderRadius: radius.card, backgroundColor: surface.track },
+}));

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { CardStack } from '../../../components/CardStack';
+import { EmptyState } from '../../../components/EmptyState';
+import { useLanguage } from '../../../language/LanguageProvider';
+import { useAppSelector } from '../../../state/hooks';
+import { selectHasPlan } from '../../../state/plan';
+import { selectHasLogs } from '../../../state/stats';
+import { NextStepButton } from '../NextStep';
+import type { ShownDay } from '../useShownDay';
+import { Figures } from './Figures';
+import { MonthCalendar } from './MonthCalendar';
+
+export function Summary({ calendarPlace }: { readonly calendarPlace: ShownDay }): ReactElement {
+  const { t } = useLanguage();
+  const hasPlan = useAppSelector(selectHasPlan);
+  const hasLogs = useAppSelector(selectHasLogs);
+  return (
+    <CardStack>
+      {!hasPlan && (
+        <EmptyState
+          icon="book-outline"
+          title={t('stats.invitation.title')}
+          advice={t('stats.invitation.advice')}
+          testID="wird-setup-prompt"
+        >
+          <NextStepButton />
+        </EmptyState>
+      )}
+      {(hasPlan || hasLogs) && (
+        <>
+          <Figures />
+          {hasPlan && <NextStepButton />}
+          <MonthCalendar place={calendarPlace} />
+        </>
+      )}
+    </CardStack>
+  );
+}

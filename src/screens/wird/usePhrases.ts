@@ -1,0 +1,72 @@
+import { useMemo } from 'react';
+
+import type { Language } from '../../language/language';
+import { useLanguage } from '../../language/LanguageProvider';
+import { type CalendarName, dateIn, monthOf } from '../../rules/calendars';
+import type { Day, DayRange } from '../../rules/days';
+import type { Totals } from '../../rules/stats/totals';
+import { useAppSelector } from '../../state/hooks';
+import { selectCalendar } from '../../state/statsView';
+
+/** Wording that the three segments share, with dates in the chosen calendar. */
+export interface Phrases extends Language {
+  readonly calendar: CalendarName;
+  date(day: Day): string;
+  /** «٩ – ٢٢ يناير ٢٠٢٧»: what both ends share is written once. */
+  span(range: DayRange): string;
+  /** «رجب – شعبان ١٤٤٨». */
+  monthSpan(range: DayRange, calendar?: CalendarName): string;
+  /** «اكتمل ١٨ من ٢٢ يومًا». */
+  completeOf(totals: Pick<Totals, 'completeDays' | 'days'>): string;
+  /** «اكتمل ١٨ من ٢٢ يومًا، ١١٥ صفحة». */
+  totals(totals: Totals): string;
+  /** A count of pages, to one decimal place. */
+  pages(count: number): string;
+  named(name: string, value: string): string;
+  clauses(clauses: readonly (string | false)[]): string;
+}
+
+/** To one decimal place, but never down to nothing. */
+function rounded(value: number): number {
+  return Math.max(1, Math.round(value * 10)) / 10;
+}
+
+function createPhrases({ t, format }: Language, calendar: CalendarName): Phrases {
+  const date = (day: Day): string => format.date(day, calendar);
+  const phrases: Phrases = {
+    t,
+    format,
+    calendar,
+    date,
+    span: ({ first, last }) => {
+      if (first === last) return date(last);
+      const from = dateIn(calendar, first);
+      const to = dateIn(calendar, last);
+      const inYear =
+        from.month === to.month ? format.number(from.dayOfMonth) : format.dayAndMonth(first, calendar);
+      return t('stats.span', { first: from.year === to.year ? inYear : date(first), last: date(last) });
+    },
+    monthSpan: (range, monthCalendar = calendar) => {
+      const first = monthOf(monthCalendar, range.first);
+      const last = monthOf(monthCalendar, range.last);
+      if (first.year === last.year && first.month === last.month) return format.month(last);
+      return t('stats.span', {
+        first: first.year === last.year ? format.monthName(first) : format.month(first),
+        last: format.month(last),
+      });
+    },
+    completeOf: ({ completeDays, days }) =>
+      t('stats.completeOf', { done: completeDays, days: format.count('days', days, 'oblique') }),
+    totals: (totals) => phrases.clauses([phrases.completeOf(totals), phrases.pages(totals.pages)]),
+    pages: (count) => (count > 0 ? format.count('pages', rounded(count)) : t('stats.noPages')),
+    named: (name, value) => t('stats.named', { name, value }),
+    clauses: (clauses) => clauses.filter(Boolean).join(t('stats.comma')),
+  };
+  return phrases;
+}
+
+export function usePhrases(): Phrases {
+  const language = useLanguage();
+  const calendar = useAppSelector(selectCalendar);
+  return useMemo(() => createPhrases(language, calendar), [language, calendar]);
+}
