@@ -10,7 +10,7 @@ export type ParsedNumber = { readonly value: number } | { readonly fault: Number
 const IGNORED = /[\s°\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 const EASTERN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}([,،٬]\d{3})+$/;
-const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
 
 function normalise(typed: string, rule: NumberRule): string {
   const text = typed

@@ -1,0 +1,72 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { launch, leaveApp, relaunch, storage, storedSlice, tap, wait } from '../../test/app';
+import { failing } from '../../test/FaultyStorage';
+import { completeDays, withPlan } from '../../test/wird';
+import { storageKey } from '../state/storage/format';
+
+const LOGS = storageKey('logs');
+const stored = withPlan({ logs: completeDays('2025-12-18', '2027-01-21') });
+
+async function logToday() {
+  await tap('home-log-today');
+  await tap('log-complete-all');
+}
+
+test('400 logs survive one rejected read, use of the app and a relaunch', async () => {
+  await launch({ stored });
+  storage.beforeRead = jest.fn().mockImplementation((key) => {
+    if (key !== LOGS) return;
+    storage.beforeRead = () => undefined;
+    failing();
+  });
+  await relaunch();
+  expect(screen.getByText('سلسلة ٤٠٠ يوم')).toBeOnTheScreen();
+  await logToday();
+  await relaunch();
+  expect(storedSlice('logs').days).toHaveLength(401);
+});
+
+test('a key that cannot be read holds the app back only briefly, and is named until it is read', async () => {
+  await launch({ stored });
+  storage.beforeRead = (key) => key === LOGS && failing();
+  await relaunch();
+  expect(screen.queryByTestId('tab-home')).toBeNull();
+  await wait(4000);
+  expect(screen.getByTestId('storage-notice')).toHaveTextContent(/تعذّرت قراءة سجلات الورد/);
+  storage.beforeRead = () => undefined;
+  await wait(5000);
+  expect(screen.queryByTestId('storage-notice')).toBeNull();
+  expect(screen.getByText('سلسلة ٤٠٠ يوم')).toBeOnTheScreen();
+});
+
+test('a damaged key gets a toast, once', async () => {
+  await launch({ stored: { ...stored, [storageKey('appSettings')]: '{' } });
+  expect(screen.getByTestId('toast')).toHaveTextContent(/تلف في الإعدادات/);
+  expect(screen.getByText('سلسلة ٤٠٠ يوم')).toBeOnTheScreen();
+  await relaunch();
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+test('a failed write gets a toast, and is tried again at once on leaving the app', async () => {
+  await launch({ stored });
+  storage.beforeWrite = failing;
+  await logToday();
+  expect(screen.getByTestId('toast')).toHaveTextContent(/تعذّر حفظ سجلات الورد/);
+  storage.beforeWrite = () => undefined;
+  await leaveApp();
+  expect(storedSlice('logs').days).toHaveLength(401);
+});
+
+test('a change made just before leaving the app is written with no wait', async () => {
+  await launch({ stored: withPlan() });
+  await act(async () => fireEvent.press(screen.getByTestId('home-missed-dismiss')));
+  expect(storage.writes).toEqual([]);
+  await leaveApp();
+  expect(storedSlice('appSettings').lastPromptDismissed).toBe('2027-01-22');
+});
+
+test('data from a newer release is explained', async () => {
+  await launch({ stored: { [LOGS]: '{"version":99}' } });
+  expect(screen.getByTestId('storage-notice')).toHaveTextContent(/إصدارٌ أحدث/);
+});
