@@ -10,6 +10,7 @@ import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { CatchUpScreen } from '../screens/catchUp/CatchUpScreen';
 import { DayLogScreen } from '../screens/dayLog/DayLogScreen';
 import type { StackRoutes } from '../screens/routes';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WirdSetupScreen } from '../screens/wirdSetup/WirdSetupScreen';
 import { useAppDispatch } from '../state/hooks';
 import { syncToday } from '../state/today';
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Cards" getComponent={() => CardsScreen} />
         <Stack.Screen name="DhikrList" getComponent={() => DhikrListScreen} />
         <Stack.Screen name="DhikrEditor" getComponent={() => DhikrEditorScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="WirdSetup" getComponent={() => WirdSetupScreen} />
         <Stack.Screen name="DayLog" getComponent={() => DayLogScreen} />
         <Stack.Screen name="CatchUp" getComponent={() => CatchUpScreen} />

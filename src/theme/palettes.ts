@@ -48,7 +48,7 @@ const onNight = {
 
 export const palettes: Record<Scheme, Palette> = {
   light: {
-    header: { ...onTeal, background: '#00797b' },
+    header: { ...onTeal, background: '#00797b', accent: '#f2f7f7', track: '#005c5e' },
     sheet: { ...onTeal, background: '#005c5e' },
     card: {
       background: '#f2f7f7',

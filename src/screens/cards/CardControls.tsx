@@ -10,7 +10,7 @@ import { resetCounts, undoCount } from '../../state/counting';
 import { favouriteAdded, favouriteRemoved, selectIsFavourite } from '../../state/favourites';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectTally } from '../../state/progress';
-import { TextSizeButton } from './TextSizeButton';
+import { TextSizeButton } from '../../components/TextSizeButton';
 
 interface Props {
   readonly dhikr: Dhikr;

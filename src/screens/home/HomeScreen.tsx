@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { CardStack } from '../../components/CardStack';
 import { CatchUpLink } from '../../components/CatchUpLink';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useLanguage } from '../../language/LanguageProvider';
 import { weekdayOf } from '../../rules/days';
@@ -12,10 +14,21 @@ import { MissedLogBanner } from './MissedLogBanner';
 import { WirdCard } from './WirdCard';
 
 export function HomeScreen(): ReactElement {
-  const { format } = useLanguage();
+  const { t, format } = useLanguage();
+  const navigation = useNavigation();
   const today = useToday();
   return (
-    <Screen title={`${format.weekday(weekdayOf(today))} ${format.dayAndMonth(today, 'hijri')}`}>
+    <Screen
+      title={`${format.weekday(weekdayOf(today))} ${format.dayAndMonth(today, 'hijri')}`}
+      action={
+        <IconButton
+          icon="settings-outline"
+          label={t('settings.title')}
+          testID="home-settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
       <CardStack testID="home">
         <MissedLogBanner />
         <WirdCard />

@@ -15,6 +15,7 @@ import type { ScreenProps } from '../routes';
 import { BookmarkToggle } from './BookmarkToggle';
 import { Mushaf } from './Mushaf';
 import { ReaderTitle } from './ReaderTitle';
+import { WirdStrip } from './WirdStrip';
 
 /** Unlike other screens it keeps to no column and has no rounded sheet: the page takes all the room. */
 export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): ReactElement {
@@ -57,6 +58,7 @@ export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): Reac
           page={page}
           onTurn={(next) => dispatch(pageTurned(context, next))}
         />
+        {context === 'main' && <WirdStrip page={page} />}
       </View>
     </View>
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../components/AppText';
-import { Tappable } from '../../components/Tappable';
-import { useLanguage } from '../../language/LanguageProvider';
-import { clamp } from '../../rules/ranges';
-import { FONT_SCALES, settingsChanged } from '../../state/appSettings';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+import { useLanguage } from '../language/LanguageProvider';
+import { clamp } from '../rules/ranges';
+import { FONT_SCALES, settingsChanged } from '../state/appSettings';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
 
 const TENTHS = { smaller: -1, larger: 1 };
 

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { CREDITS } from '../../content/credits';
+import { useLanguage } from '../../language/LanguageProvider';
+
+const PARAGRAPHS = ['quran', 'adhkar', 'fonts', 'prayer'] as const;
+
+export function AboutCard(): ReactElement {
+  const { t } = useLanguage();
+  return (
+    <Card title={t('settings.about.title')} testID="about">
+      <AppText>{t('settings.about.privacy')}</AppText>
+      {PARAGRAPHS.map((paragraph) => (
+        <AppText key={paragraph} type="caption" tone="muted">
+          {t(`settings.about.${paragraph}`)}
+        </AppText>
+      ))}
+      <AppText type="heading" role="heading">
+        {t('settings.about.licences')}
+      </AppText>
+      <AppText
+        type="tiny"
+        tone="muted"
+        maxScale={2}
+        testID="credits"
+        style={{ writingDirection: 'ltr' }}
+        centred
+      >
+        {CREDITS.join('\n')}
+      </AppText>
+    </Card>
+  );
+}

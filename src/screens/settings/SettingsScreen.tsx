@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { CardStack } from '../../components/CardStack';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { DhikrText } from '../../components/DhikrText';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { TextSizeButton } from '../../components/TextSizeButton';
+import { builtInDhikrById } from '../../content/adhkar/catalogue';
+import { useLanguage } from '../../language/LanguageProvider';
+import { inNumerals, NUMERALS } from '../../language/numerals';
+import { settingsChanged, THEMES } from '../../state/appSettings';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { AboutCard } from './AboutCard';
+
+const PREVIEW_DHIKR_ID = 'morning/al-ikhlas';
+
+export function SettingsScreen(): ReactElement {
+  const { t, format } = useLanguage();
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector((state) => state.appSettings);
+
+  return (
+    <Screen title={t('settings.title')} goesBack>
+      <CardStack>
+        {/* The buttons stand above the preview, so they stay under the finger as it grows. */}
+        <Card
+          title={t('settings.textSize')}
+          aside={
+            <Row>
+              <TextSizeButton change="smaller" />
+              <AppText
+                testID="settings-text-size"
+                aria-live="polite"
+                maxScale={1.5}
+                style={{ minWidth: 48 }}
+                centred
+              >
+                {format.percent(settings.fontScale)}
+              </AppText>
+              <TextSizeButton change="larger" />
+            </Row>
+          }
+        >
+          <DhikrText passages={builtInDhikrById(PREVIEW_DHIKR_ID)?.passages ?? []} />
+        </Card>
+        <Card title={t('settings.theme')}>
+          <ChoiceChips
+            label={t('settings.theme')}
+            options={THEMES}
+            chosen={settings.theme}
+            labelOf={(theme) => t(`settings.themes.${theme}`)}
+            testID="settings-theme"
+            onChoose={(theme) => dispatch(settingsChanged({ theme }))}
+          />
+        </Card>
+        <Card title={t('settings.numerals')}>
+          <ChoiceChips
+            label={t('settings.numerals')}
+            options={NUMERALS}
+            chosen={settings.numerals}
+            labelOf={(numerals) => inNumerals(numerals, '1 2 3')}
+            testID="settings-numerals"
+            onChoose={(numerals) => dispatch(settingsChanged({ numerals }))}
+          />
+        </Card>
+        <AboutCard />
+      </CardStack>
+    </Screen>
+  );
+}
