@@ -5,6 +5,11 @@ import { launch, leaveApp, resumeApp, storedSlice, tap, wait } from '../../../te
 import { swipe } from '../../../test/pager';
 import { withPlan } from '../../../test/wird';
 
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+}));
+
 const TODAY = '2027-01-22';
 const notedPages = (day = TODAY) => storedSlice('notes').byDay[day]?.pages ?? [];
 
