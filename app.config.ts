@@ -1,16 +1,57 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
+const isRelease = process.env.APP_VARIANT === 'release';
 const rightToLeft = { supportsRTL: true, forcesRTL: true };
+const header = { light: '#00797b', dark: '#10383a' };
 
 const config: ExpoConfig = {
   name: 'وِردي',
   slug: 'quran-dhikr-reader',
-  version: '1.0.0',
+  version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.qurandhikr.reader', supportsTablet: true },
-  android: { package: 'app.qurandhikr.reader' },
-  web: { output: 'single', lang: 'ar', dir: 'rtl' },
-  plugins: [['expo-localization', rightToLeft]],
+  backgroundColor: header.light,
+  ios: {
+    bundleIdentifier: 'app.qurandhikr.reader',
+    supportsTablet: true,
+    infoPlist: { CFBundleDevelopmentRegion: 'ar', RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: 'app.qurandhikr.reader',
+    allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: header.light,
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    ['./plugins/withOnlyNeededPermissions', { isRelease }],
+    ['expo-localization', rightToLeft],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: header.light,
+        dark: { image: './assets/splash.png', backgroundColor: header.dark },
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: header.light }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'يُستعمل موقعك لحساب مواقيت الصلاة واتجاه القبلة، ولا يغادر جهازك.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
   // Expo Go reads the direction from here, and a built app from the plugin.
   extra: rightToLeft,
 };
