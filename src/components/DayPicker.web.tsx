@@ -12,7 +12,6 @@ import { useToday } from '../state/hooks';
 import type { DayPickerProps } from './DayPicker';
 import { DayPickerDialog } from './DayPickerDialog';
 import { FieldError } from './FieldError';
-import { layout } from './layout';
 import { Row } from './Row';
 import { TextField } from './TextField';
 
@@ -50,7 +49,7 @@ export function DayPicker({ day, onClose }: DayPickerProps): ReactElement {
     <DayPickerDialog onChoose={choose} onCancel={() => onClose(null)}>
       <Row>
         {PARTS.map((part) => (
-          <View key={part} style={layout.fill}>
+          <View key={part} style={{ flex: part === 'year' ? 1.5 : 1 }}>
             <TextField
               label={t(`wird.picker.${part}`)}
               testID={`day-picker-${part}`}

@@ -11,13 +11,14 @@ interface Props {
   readonly children: ReactNode;
 }
 
-const OUTLINE = 1.5;
+const OUTLINE = 2;
 
 /** An eight-point star: two crossed squares, with two smaller ones on top that leave only the outline. */
 export function StarBadge({ size = 52, filled = false, children }: Props): ReactElement {
   const surface = useSurface();
   const square = (inset: number, backgroundColor: string): ViewStyle => {
-    const side = size * 0.74 - 2 * inset;
+    // Even sides keep the four squares on the same pixels, and so the outline even.
+    const side = 2 * (Math.round(size * 0.37) - inset);
     const borderRadius = size / 16 - inset;
     return { position: 'absolute', width: side, height: side, borderRadius, backgroundColor };
   };

@@ -29,12 +29,14 @@ export function CatchUpRow({ day }: { readonly day: Day }): ReactElement | null 
   if (!wirdDay) return null;
 
   const status = wirdDay.log?.status ?? 'unlogged';
-  const done = pagesAndCategories(language, wirdDay.effort.pagesRead, wirdDay.effort.categoriesDone);
-  const detail = wirdDay.log ? t(`wird.status.${status}`) : done && t('wird.catchUp.noted', { what: done });
+  const noted = pagesAndCategories(language, wirdDay.noted.pagesRead, wirdDay.noted.categoriesDone);
+  // Marking a day leaves this line alone, so the rows below never move.
+  const detail = noted ? t('wird.catchUp.noted', { what: noted }) : format.dayAndMonth(day, 'hijri');
   return (
     <Card style={styles.card}>
       <Row spread wraps>
         <Tappable
+          aria-label={[name, detail, t(`wird.status.${status}`)].join('، ')}
           testID={`catch-up-${day}`}
           style={styles.day}
           onPress={() => navigation.navigate('DayLog', { day })}
@@ -44,7 +46,7 @@ export function CatchUpRow({ day }: { readonly day: Day }): ReactElement | null 
             <View style={layout.fill}>
               <AppText>{name}</AppText>
               <AppText type="caption" tone="muted">
-                {detail || format.dayAndMonth(day, 'hijri')}
+                {detail}
               </AppText>
             </View>
           </Row>

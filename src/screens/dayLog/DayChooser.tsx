@@ -46,10 +46,10 @@ export function DayChooser({ day, onChoose }: Props): ReactElement {
           style={layout.fill}
           onPress={() => setPicking(true)}
         >
-          <AppText type="heading" centred>
+          <AppText type="heading" maxScale={1.4} centred>
             {names.day}
           </AppText>
-          <AppText type="caption" tone="muted" centred>
+          <AppText type="caption" tone="muted" maxScale={1.4} centred>
             {names.hijri}
           </AppText>
         </Tappable>

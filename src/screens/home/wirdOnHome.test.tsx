@@ -17,10 +17,14 @@ test('acceptance 9: the banner shows for an unlogged yesterday, and once dismiss
   expect(banner()).toBeOnTheScreen();
 });
 
-test('there is no banner without a plan', async () => {
+test('there is no banner until the app opens with a plan', async () => {
   await launch();
-  expect(screen.getByTestId('home-set-up-wird')).toBeOnTheScreen();
   expect(banner()).toBeNull();
+  await tap('home-set-up-wird');
+  await tap('plan-save');
+  expect(banner()).toBeNull();
+  await relaunch();
+  expect(banner()).toBeOnTheScreen();
 });
 
 test('the banner opens yesterday, and goes when that is saved, even as missed', async () => {

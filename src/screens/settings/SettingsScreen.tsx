@@ -61,7 +61,7 @@ export function SettingsScreen(): ReactElement {
             label={t('settings.numerals')}
             options={NUMERALS}
             chosen={settings.numerals}
-            labelOf={(numerals) => inNumerals(numerals, '1 2 3')}
+            labelOf={(numerals) => inNumerals(numerals, '123')}
             testID="settings-numerals"
             onChoose={(numerals) => dispatch(settingsChanged({ numerals }))}
           />
