@@ -80,7 +80,7 @@ const useStyles = themedStyles((_surface, palette) => ({
     borderRadius: radius.card - FRAME_INSET,
     overflow: 'hidden',
   },
-  window: { flex: 1 },
+  window: { flex: 1, margin: space.xs },
   whole: { flex: 1 },
   width: { width: '100%', aspectRatio: PAGE_ASPECT },
   // iOS decodes a WebP only as large as its view, so the view is made larger and drawn smaller. A zoomed page

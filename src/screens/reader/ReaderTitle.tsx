@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { pageInfo } from '../../content/quran/tables';
@@ -23,10 +23,12 @@ export function ReaderTitle({ page }: { readonly page: number }): ReactElement {
       >
         {surahsOnPage(page, language)}
       </AppText>
-      <AppText type="caption" tone="muted" maxScale={1.2} numberOfLines={1} aria-live="polite" centred>
+      <AppText type="caption" tone="muted" maxScale={1.2} numberOfLines={1} aria-live="polite" style={styles.place} centred>
         {t('quran.reader.beforePageNumber', { juz: pageInfo(page).juz })}
         <Text testID="reader-page-number">{format.number(page)}</Text>
       </AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ place: { marginTop: -5 } });
