@@ -10,11 +10,11 @@ const STEPS = 8;
 
 const sessions = new WeakMap<Page, Promise<CDPSession>>();
 
-/** "touchEnd" lifts the given fingers, or all when none is given. A finger's id is its place in the list. */
+/** "touchEnd" lifts the given fingers, or all when none is given. An id defaults to the place in the list. */
 export async function touch(
   page: Page,
   type: 'touchStart' | 'touchMove' | 'touchEnd',
-  fingers: readonly Point[] = [],
+  fingers: readonly (Point & { readonly id?: number })[] = [],
 ): Promise<void> {
   const session = sessions.get(page) ?? page.context().newCDPSession(page);
   sessions.set(page, session);

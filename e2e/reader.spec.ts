@@ -1,0 +1,256 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page, test } from '@playwright/test';
+
+import { languages } from '../src/language/language';
+import { storageKey } from '../src/state/storage/format';
+import { openApp } from '../tools/browser/openApp';
+import {
+  drag,
+  fingersAround,
+  flick,
+  glide,
+  pinch,
+  pointIn,
+  settled,
+  swipe,
+  tapAt,
+  touch,
+} from '../tools/browser/touch';
+import { seed } from '../tools/seed/seedFile';
+
+const pager = (page: Page) => page.getByTestId('reader-pager');
+const image = (page: Page, number: number) => page.getByTestId(`page-image-${number}`);
+const boxOf = async (locator) => await locator.boundingBox();
+const stored = (page: Page, name: string) =>
+  page.evaluate((key) => JSON.parse(localStorage.getItem(key) ?? 'null')?.data, storageKey(name));
+
+async function openAt(page: Page, number: number) {
+  await openApp(page, { stored: seed({ positions: [{ page: number }] }) });
+  await page.getByTestId('home-continue').click();
+  await expect(page.getByTestId(/^page-image/)).not.toHaveCount(1);
+  await expectAt(page, number);
+}
+
+/** The title, the picture in the middle of the screen and the saved position all say this page. */
+async function expectAt(page: Page, number: number) {
+  await expect(page.getByTestId('reader-page-number')).toHaveText(languages.arabic.format.number(number));
+  const frame = page.getByTestId('page-window').filter({ has: image(page, number) });
+  await expect
+    .poll(async () => Math.abs((await pointIn(frame)).x - page.viewportSize().width / 2))
+    .toBeLessThan(2);
+  await expect(image(page, number).locator('img')).toHaveAttribute(
+    'src',
+    new RegExp(`/${String(number).padStart(3, '0')}\\.`),
+  );
+  await expect.poll(async () => (await stored(page, 'positions')).main.page).toBe(number);
+}
+
+async function scaleOf(page: Page, number: number) {
+  const frame = page.getByTestId('page-window').filter({ has: image(page, number) });
+  return (await boxOf(image(page, number))).width / (await boxOf(frame)).width;
+}
+
+test.beforeEach(({ page }) => {
+  page.on('pageerror', (error) => {
+    throw error;
+  });
+});
+
+test('acceptance 2: after a reload, "continue reading" opens page 50', async ({ page }) => {
+  await openAt(page, 49);
+  await swipe(pager(page), 'next');
+  await expectAt(page, 50);
+  await page.reload();
+  await expect(page.getByTestId('home-continue')).toContainText('٥٠');
+  await page.getByTestId('home-continue').tap();
+  await expectAt(page, 50);
+});
+
+test('acceptance 4: surah 18 opens at page 293, and the index offers the way back', async ({ page }) => {
+  await openAt(page, 50);
+  await page.getByTestId('reader-index').tap();
+  await page.getByTestId('index-surahs').evaluate((list) => list.scrollTo(0, 1100));
+  await page.getByTestId('surah-18').tap();
+  await expectAt(page, 293);
+  await page.getByTestId('reader-index').tap();
+  await page.getByTestId('way-back-50').tap();
+  await expectAt(page, 50);
+});
+
+for (const locale of ['ar-SA', 'en-US']) {
+  test.describe(`on a device in ${locale}`, () => {
+    test.use({ locale });
+
+    test('a drag from left to right turns forward, from the first launch', async ({ page }) => {
+      await openApp(page);
+      await page.getByTestId('home-continue').tap();
+      await swipe(pager(page), 'previous');
+      await expect(page.getByTestId('reader-page-number')).toHaveText('١');
+      await swipe(pager(page), 'next');
+      await expectAt(page, 2);
+    });
+
+    test('the last page does not wrap', async ({ page }) => {
+      await openAt(page, 603);
+      for (const [direction, number] of [
+        ['next', 604],
+        ['next', 604],
+        ['previous', 603],
+      ] as const) {
+        await swipe(pager(page), direction);
+        await expectAt(page, number);
+      }
+    });
+  });
+}
+
+test('30 swipes from page 300 end on 330', async ({ page }) => {
+  await openAt(page, 300);
+  for (let turns = 0; turns < 30; turns++) await swipe(pager(page), 'next');
+  await expectAt(page, 330);
+  await expect(page.getByTestId(/^page-image/)).toHaveCount(5);
+});
+
+test('no turn while zoomed, and one after zooming out', async ({ page }) => {
+  await openAt(page, 50);
+  const centre = await pointIn(pager(page));
+  await touch(page, 'touchStart', fingersAround(centre, 100));
+  await glide(page, (share) => fingersAround(centre, 100 + 200 * share));
+  await expect.poll(() => scaleOf(page, 50)).toBeGreaterThan(1.8);
+
+  const [upper] = fingersAround(centre, 300);
+  const { x: leftBefore } = await boxOf(image(page, 50));
+  await touch(page, 'touchEnd', [{ id: 1, ...fingersAround(centre, 300)[1] }]);
+  await glide(page, (share) => [{ x: upper.x + 150 * share, y: upper.y }]);
+  await touch(page, 'touchEnd');
+  expect((await boxOf(image(page, 50))).x).toBeGreaterThan(leftBefore + 60);
+
+  for (let pans = 0; pans < 3; pans++) await flick(pager(page), 'next');
+  const frame = await boxOf(page.getByTestId('page-window').filter({ has: image(page, 50) }));
+  await expect.poll(async () => (await boxOf(image(page, 50))).x).toBeCloseTo(frame.x, 0);
+  await page.keyboard.press('ArrowLeft');
+  await expectAt(page, 50);
+
+  await pinch(page, centre, 500, 60);
+  await expect.poll(() => scaleOf(page, 50)).toBeCloseTo(1);
+  await expect(pager(page)).toHaveCSS('overflow-x', 'auto');
+  await swipe(pager(page), 'next');
+  await expectAt(page, 51);
+});
+
+test('a pinch and a double-tap keep the touched word in place', async ({ page }) => {
+  await openAt(page, 50);
+  const word = await pointIn(image(page, 50), 0.7, 0.4);
+  const drift = async () => {
+    const now = await pointIn(image(page, 50), 0.7, 0.4);
+    return Math.hypot(now.x - word.x, now.y - word.y);
+  };
+  await tapAt(page, word, 2);
+  await expect.poll(() => scaleOf(page, 50)).toBeCloseTo(2);
+  expect(await drift()).toBeLessThan(3);
+  await tapAt(page, word, 2);
+  await expect.poll(() => scaleOf(page, 50)).toBeCloseTo(1);
+
+  await pinch(page, word, 100, 300);
+  await expect.poll(() => scaleOf(page, 50)).toBeGreaterThan(1.8);
+  expect(await drift()).toBeLessThan(30);
+});
+
+test('fingers that come and go without zooming leave the pager free', async ({ page }) => {
+  await openAt(page, 50);
+  const fingers = fingersAround(await pointIn(pager(page)), 200);
+  for (let touches = 0; touches < 2; touches++) {
+    await touch(page, 'touchStart', fingers);
+    await touch(page, 'touchEnd', [{ id: 1, ...fingers[1] }]);
+  }
+  await touch(page, 'touchEnd');
+  await expect(pager(page)).toHaveCSS('overflow-x', 'auto');
+  await swipe(pager(page), 'next');
+  await expectAt(page, 51);
+});
+
+test('rotating keeps the page and writes nothing; on its side the page scrolls and still turns', async ({
+  page,
+}) => {
+  await openAt(page, 300);
+  const before = await stored(page, 'positions');
+  for (const [width, height] of [
+    [1024, 768],
+    [320, 568],
+    [844, 390],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expectAt(page, 300);
+  }
+  expect(await stored(page, 'positions')).toEqual(before);
+
+  for (let drags = 0; drags < 7; drags++) await drag(page, { x: 400, y: 360 }, { x: 400, y: 90 });
+  await expect.poll(async () => (await pointIn(image(page, 300), 0.5, 1)).y).toBeCloseTo(378, 0);
+  await swipe(pager(page), 'next');
+  await expectAt(page, 301);
+  expect((await boxOf(image(page, 301))).y).toBeGreaterThan(0);
+});
+
+test.describe('with no touch screen', () => {
+  test.use({ hasTouch: false, isMobile: false, viewport: { width: 1280, height: 800 } });
+
+  test('the arrow keys turn pages', async ({ page }) => {
+    await openAt(page, 50);
+    for (const key of ['Left', 'Left', 'Left', 'Left', 'Right']) await page.keyboard.press(`Arrow${key}`);
+    await settled(pager(page));
+    await expectAt(page, 53);
+  });
+
+  test('dragging a bookmark with the mouse deletes it and opens nothing', async ({ page }) => {
+    await openApp(page, { stored: seed({ bookmarks: [{ page: 3 }, { page: 9 }] }) });
+    await page.getByTestId('tab-quran').click();
+    await page.getByTestId('segment-bookmarks').click();
+    await page.getByTestId('bookmark-3').hover();
+    const { x, y } = await pointIn(page.getByTestId('bookmark-3'));
+    await page.mouse.down();
+    await page.mouse.move(x - 200, y, { steps: 8 });
+    await page.mouse.up();
+    await expect.poll(() => stored(page, 'bookmarks')).toMatchObject({ items: [{ page: 9 }] });
+    await expect(pager(page)).toHaveCount(0);
+  });
+});
+
+test('a bookmark is made, renamed, swiped away, brought back and opened', async ({ page }) => {
+  await openAt(page, 50);
+  await page.getByTestId('reader-bookmark').tap();
+  await swipe(pager(page), 'next');
+  await page.getByTestId('reader-index').tap();
+  await page.getByTestId('segment-bookmarks').tap();
+  await page.getByTestId('bookmark-rename-50').tap();
+  await page.getByTestId('bookmark-label').fill('المراجعة');
+  await page.getByTestId('bookmark-save').tap();
+  await expect(page.getByTestId('bookmark-label')).toBeHidden();
+
+  const row = page.getByTestId('bookmark-50');
+  await drag(page, await pointIn(row, 0.9), await pointIn(row, 0.1));
+  await expect(page.getByTestId('no-bookmarks')).toBeVisible();
+  await page.getByTestId('toast-undo').tap();
+  await expect(row).toContainText('المراجعة');
+  await row.tap();
+  await expectAt(page, 50);
+});
+
+for (const theme of ['light', 'dark'] as const) {
+  test(`an accessibility scan finds nothing serious in the ${theme} theme`, async ({ page }) => {
+    const file = { appSettings: { theme }, positions: [{ page: 50 }], bookmarks: [{ page: 3 }] };
+    await openApp(page, { stored: seed(file) });
+    await page.getByTestId('tab-quran').tap();
+    for (const control of [
+      'surah-2',
+      'reader-index',
+      'segment-juzs',
+      'segment-bookmarks',
+      'bookmark-rename-3',
+    ]) {
+      await page.getByTestId(control).tap();
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+      expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+    }
+  });
+}

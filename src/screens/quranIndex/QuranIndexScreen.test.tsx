@@ -1,0 +1,127 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { launch, relaunch, storedSlice, tap, type, wait } from '../../../test/app';
+import { seed } from '../../../tools/seed/seedFile';
+
+async function openIndex(file = {}, segment = 'surahs') {
+  await launch({ stored: seed(file) });
+  await tap('tab-quran');
+  await tap(`segment-${segment}`);
+}
+
+async function scrollToRow(list, row) {
+  const nativeEvent = {
+    contentOffset: { x: 0, y: (row - 1) * 70 },
+    contentSize: { width: 390, height: 114 * 70 },
+    layoutMeasurement: { width: 390, height: 700 },
+  };
+  await act(async () => fireEvent.scroll(screen.getByTestId(list), { nativeEvent }));
+  await wait();
+}
+
+const pageNumber = () => screen.getByTestId('reader-page-number');
+const bookmarks = () => storedSlice('bookmarks').items;
+
+test('acceptance 4: surah 18 opens at page 293, and the index offers the way back', async () => {
+  await openIndex({ positions: [{ page: 50 }] });
+  expect(screen.queryByTestId('way-back')).toBeNull();
+  await scrollToRow('index-surahs', 18);
+  expect(screen.getByTestId('surah-18')).toHaveTextContent('١٨الكهفمكية، ١١٠ آياتصفحة ٢٩٣');
+  await tap('surah-18');
+  expect(pageNumber()).toHaveTextContent('٢٩٣');
+  expect(storedSlice('positions').main.page).toBe(293);
+
+  await relaunch();
+  await tap('home-continue');
+  await tap('reader-index');
+  await tap('way-back-50');
+  expect(pageNumber()).toHaveTextContent('٥٠');
+});
+
+test('a juz opens at its first page', async () => {
+  await openIndex({ appSettings: { numerals: 'western' } }, 'juzs');
+  await tap('juz-7');
+  expect(screen.getByText('الجزء 7، صفحة 121')).toBeOnTheScreen();
+});
+
+describe('bookmarks', () => {
+  const named = { bookmarks: [{ page: 293, label: 'الجمعة' }, { page: 3 }] };
+
+  async function dragRow(page, translationX, end = State.END) {
+    const events = [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { translationX },
+      { state: end, translationX },
+    ];
+    await act(async () => fireGestureHandler(getByGestureTestId(`bookmark-swipe-${page}`), events));
+    await wait();
+  }
+
+  test('one made in the Reader is listed, survives a kill and opens its page', async () => {
+    await openIndex({}, 'bookmarks');
+    expect(screen.getByTestId('no-bookmarks')).toBeOnTheScreen();
+    await tap('segment-surahs');
+    await tap('surah-3');
+    await tap('reader-bookmark');
+    expect(bookmarks()).toMatchObject([{ page: 50, id: expect.stringMatching(/^[\da-f-]{36}$/) }]);
+    await tap('reader-index');
+    await tap('surah-1');
+
+    await relaunch();
+    await tap('tab-quran');
+    await tap('segment-bookmarks');
+    await tap('bookmark-50');
+    expect(pageNumber()).toHaveTextContent('٥٠');
+    expect(screen.getByLabelText('أزل العلامة عن هذه الصفحة')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a swipe to the left', () => dragRow(293, -200)],
+    ['a swipe to the right', () => dragRow(293, 200)],
+    ['its button', () => tap('bookmark-delete-293')],
+    ["the Reader's toggle", () => tap('bookmark-293').then(() => tap('reader-bookmark'))],
+  ])('%s deletes one, and undo brings it back with its name', async (_way, remove) => {
+    await openIndex(named, 'bookmarks');
+    const before = bookmarks();
+    await remove();
+    expect(bookmarks()).toMatchObject([{ page: 3 }]);
+    await tap('toast-undo');
+    expect(bookmarks()).toEqual(before);
+  });
+
+  test('a short or interrupted swipe deletes nothing, and the row still opens', async () => {
+    await openIndex(named, 'bookmarks');
+    await dragRow(293, 60);
+    await dragRow(293, 200, State.CANCELLED);
+    expect(bookmarks()).toHaveLength(2);
+    await tap('bookmark-293');
+    expect(pageNumber()).toHaveTextContent('٢٩٣');
+  });
+
+  test('a name holds 40 characters as typed, and a longer one is refused and kept in the field', async () => {
+    const longest = '{{page}} 12 ' + '🌙'.repeat(28);
+    await openIndex(named, 'bookmarks');
+    await tap('bookmark-rename-3');
+    await type('bookmark-label', `${longest}ب`);
+    await tap('bookmark-save');
+    expect(screen.getByText(/أطول من ٤٠ حرفًا/)).toBeOnTheScreen();
+    expect(screen.getByTestId('bookmark-label')).toHaveDisplayValue(`${longest}ب`);
+    expect(bookmarks()[0].label).toBe('');
+
+    await type('bookmark-label', longest);
+    await tap('bookmark-save');
+    expect(screen.getByText(longest)).toBeOnTheScreen();
+    expect(bookmarks()[0].label).toBe(longest);
+  });
+
+  test('a blank name shows the page again', async () => {
+    await openIndex(named, 'bookmarks');
+    await tap('bookmark-rename-293');
+    await type('bookmark-label', '  ');
+    await tap('bookmark-save');
+    expect(screen.getByTestId('bookmark-293')).toHaveTextContent(/صفحة ٢٩٣/);
+  });
+});
