@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { decodeStored, encodeStored } from './storage/format';
 import { mulkFinished, pagePicked, pageTurned, storedPositions } from './positions';

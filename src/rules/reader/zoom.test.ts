@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { AT_REST, confined, doubleTapped, fitFor, panned, released, scaled, SCALES, stageOf } from './zoom';
 
