@@ -11,6 +11,7 @@ import { ToastHost } from './components/toast';
 import { onForegroundChange } from './device/appActivity';
 import { onEachMinute } from './device/clock';
 import { RootNavigator } from './navigation/RootNavigator';
+import { AlertKeeper } from './shell/AlertKeeper';
 import { Appearance } from './shell/Appearance';
 import { CrashRecovery } from './shell/CrashRecovery';
 import { StorageGate } from './shell/StorageGate';
@@ -38,6 +39,7 @@ export function App(): ReactElement {
               </CrashRecovery>
               <ToastHost />
               <StorageNotice />
+              <AlertKeeper />
             </Appearance>
           </StorageGate>
         </SafeAreaProvider>

@@ -5,6 +5,9 @@ import { format } from 'node:util';
 
 import { AppState, I18nManager } from 'react-native';
 
+import { alertScheduler } from './MemoryAlertScheduler';
+import { sensors } from './scriptedLocation';
+
 // Only the device is stood in for. Everything above it is the app's own code.
 jest.mock('@react-native-async-storage/async-storage', () => ({
   __esModule: true,
@@ -14,6 +17,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('../src/device/alerts', () => jest.requireActual('./MemoryAlertScheduler'));
+jest.mock('expo-location', () => jest.requireActual('./scriptedLocation'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const list = () => ({ x: 0, y: 0, width: 390, height: 700 });
@@ -49,6 +54,8 @@ Object.assign(AppState, {
 beforeEach(() => {
   jest.useFakeTimers();
   AppState.currentState = 'active';
+  alertScheduler.reset();
+  sensors.reset();
   setTimeZone('Asia/Riyadh');
 });
 

@@ -25,3 +25,7 @@ export function onEachMinute(listener: () => void): Unsubscribe {
     stopWatchingResume();
   };
 }
+
+export function deviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

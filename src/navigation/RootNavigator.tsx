@@ -9,6 +9,9 @@ import { DhikrListScreen } from '../screens/dhikrList/DhikrListScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import { CatchUpScreen } from '../screens/catchUp/CatchUpScreen';
 import { DayLogScreen } from '../screens/dayLog/DayLogScreen';
+import { PlaceScreen } from '../screens/place/PlaceScreen';
+import { PrayerSettingsScreen } from '../screens/prayerSettings/PrayerSettingsScreen';
+import { QiblaScreen } from '../screens/qibla/QiblaScreen';
 import type { StackRoutes } from '../screens/routes';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WirdSetupScreen } from '../screens/wirdSetup/WirdSetupScreen';
@@ -42,6 +45,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="WirdSetup" getComponent={() => WirdSetupScreen} />
         <Stack.Screen name="DayLog" getComponent={() => DayLogScreen} />
         <Stack.Screen name="CatchUp" getComponent={() => CatchUpScreen} />
+        <Stack.Screen name="PrayerSettings" getComponent={() => PrayerSettingsScreen} />
+        <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
+        <Stack.Screen name="Qibla" getComponent={() => QiblaScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

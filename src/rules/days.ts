@@ -20,7 +20,7 @@ export const EARLIEST_DAY: Day = '2000-01-01';
 export const DAYS_IN_WEEK = 7;
 
 const DAY_PATTERN = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const MS_IN_DAY = 86_400_000;
+export const MS_IN_DAY = 86_400_000;
 const WEEKDAY_OF_DAY_ZERO = 5;
 
 export function dayOf(instant: Date): Day {

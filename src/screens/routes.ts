@@ -31,6 +31,8 @@ export type StackRoutes = {
   Settings: undefined;
 
   Qibla: undefined;
+  PrayerSettings: undefined;
+  Place: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;

@@ -6,6 +6,7 @@ import { storedNotes } from './notes';
 import { storedPersonal } from './personal';
 import { storedPlan } from './plan';
 import { storedPositions } from './positions';
+import { storedPrayerSettings } from './prayerSettings';
 import { storedProgress } from './progress';
 import { storedStatsView } from './statsView';
 
@@ -20,6 +21,7 @@ export const storedSlices = {
   plan: storedPlan,
   logs: storedLogs,
   notes: storedNotes,
+  prayerSettings: storedPrayerSettings,
   statsView: storedStatsView,
 };
 

@@ -1,9 +1,10 @@
 // `npm run verify`: compares the app's content with the reference data.
 import { checkAdhkar } from './adhkar';
+import { checkPrayer } from './prayer';
 import { checkQuran } from './quran';
 import type { Verdict } from './reference';
 
-const checks: readonly (() => Verdict)[] = [checkQuran, checkAdhkar];
+const checks: readonly (() => Verdict)[] = [checkQuran, checkAdhkar, checkPrayer];
 
 try {
   for (const check of checks) {

@@ -6,12 +6,14 @@ import { LinkCard } from '../../components/LinkCard';
 import { useMinute } from '../../components/useMinute';
 import { useLanguage } from '../../language/LanguageProvider';
 import { adhkarDueAt } from '../../rules/adhkarTime';
+import { useAppSelector } from '../../state/hooks';
+import { selectCalculation } from '../../state/prayerSettings';
 import { useCategoryProgress } from '../../state/useCategoryProgress';
 
 export function AdhkarLinkCard(): ReactElement {
   const { t } = useLanguage();
   const navigation = useNavigation();
-  const categoryId = adhkarDueAt(useMinute());
+  const categoryId = adhkarDueAt(useMinute(), useAppSelector(selectCalculation));
   const { done, total } = useCategoryProgress(categoryId);
   return (
     <LinkCard

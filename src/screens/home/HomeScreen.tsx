@@ -11,6 +11,7 @@ import { useToday } from '../../state/hooks';
 import { AdhkarLinkCard } from './AdhkarLinkCard';
 import { ContinueReadingCard } from './ContinueReadingCard';
 import { MissedLogBanner } from './MissedLogBanner';
+import { NextPrayer } from './NextPrayer';
 import { WirdCard } from './WirdCard';
 
 export function HomeScreen(): ReactElement {
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       title={`${format.weekday(weekdayOf(today))} ${format.dayAndMonth(today, 'hijri')}`}
+      underTitle={<NextPrayer />}
       action={
         <IconButton
           icon="settings-outline"

@@ -1,0 +1,58 @@
+import {
+  getForegroundPermissionsAsync,
+  type LocationHeadingObject,
+  requestForegroundPermissionsAsync,
+  watchHeadingAsync,
+} from 'expo-location';
+
+import { normalAngle } from '../rules/prayer/qibla';
+import type { Unsubscribe } from './appActivity';
+import { openAppSettings } from './systemSettings';
+
+export type CompassReading =
+  | { readonly state: 'pointing'; readonly trueHeading: number; readonly needsCalibration: boolean }
+  | { readonly state: 'absent' | 'needsPermission' | 'noTrueNorth' };
+
+/** On Android other small negative headings are real: they lie just west of north. */
+const NO_TRUE_HEADING = -1;
+/** Accuracy runs from 0 to 3, the best. */
+const FAIR_ACCURACY = 2;
+
+function readingOf({ trueHeading, accuracy }: LocationHeadingObject): CompassReading {
+  if (trueHeading === NO_TRUE_HEADING) return { state: 'noTrueNorth' };
+  return {
+    state: 'pointing',
+    trueHeading: normalAngle(trueHeading),
+    needsCalibration: accuracy < FAIR_ACCURACY,
+  };
+}
+
+/** An Android phone with no compass never calls back. */
+export function watchCompass(listener: (reading: CompassReading) => void): Unsubscribe {
+  let stopped = false;
+  const report = (reading: CompassReading): void => {
+    if (!stopped) listener(reading);
+  };
+  const reportAbsent = (): void => report({ state: 'absent' });
+
+  const watching = getForegroundPermissionsAsync()
+    .then(async ({ granted }) => {
+      // This also clears a heading left from an earlier watch.
+      report({ state: granted ? 'absent' : 'needsPermission' });
+      if (!granted || stopped) return undefined;
+      return watchHeadingAsync((heading) => report(readingOf(heading)), reportAbsent);
+    })
+    .catch(reportAbsent);
+
+  return () => {
+    stopped = true;
+    // The sensor may start only after the screen was left.
+    void watching.then((subscription) => subscription?.remove());
+  };
+}
+
+/** The compass needs the location permission. Once the system no longer asks, its settings are opened. */
+export async function allowCompass(): Promise<void> {
+  const { canAskAgain } = await getForegroundPermissionsAsync();
+  await (canAskAgain ? requestForegroundPermissionsAsync() : openAppSettings());
+}

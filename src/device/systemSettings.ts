@@ -1,0 +1,17 @@
+import { Linking, Platform } from 'react-native';
+
+const ANDROID_12 = 31;
+
+export function openAppSettings(): Promise<void> {
+  return Linking.openSettings();
+}
+
+/** Android 12 and later delay alerts unless the user allows exact alarms, and no call tells whether they have. */
+export function hasExactAlarmSetting(): boolean {
+  return Platform.OS === 'android' && Platform.Version >= ANDROID_12;
+}
+
+/** Where a maker has removed that page, the app's own settings page holds the same switch. */
+export function openExactAlarmSetting(): Promise<void> {
+  return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(openAppSettings);
+}

@@ -1,0 +1,27 @@
+import { type Method, METHODS } from './settings';
+
+const ZONES: Partial<Record<Method, RegExp>> = {
+  UmmAlQura: /^Asia\/(Riyadh|Aden)$/,
+  Egyptian: /^Africa\/(Cairo|Khartoum|Tripoli)$/,
+  Dubai: /^Asia\/Dubai$/,
+  Kuwait: /^Asia\/Kuwait$/,
+  Qatar: /^Asia\/Qatar$/,
+  Oman: /^Asia\/Muscat$/,
+  Jordan: /^Asia\/Amman$/,
+  Tunisia: /^Africa\/Tunis$/,
+  Algeria: /^Africa\/Algiers$/,
+  Morocco: /^Africa\/(Casablanca|El_Aaiun)$/,
+  Turkey: /^(Europe|Asia)\/Istanbul$/,
+  Karachi: /^Asia\/(Karachi|Kabul|Dhaka|Kolkata|Calcutta)$/,
+  Singapore: /^Asia\/(Singapore|Kuala_Lumpur|Kuching|Brunei|Jakarta|Pontianak|Makassar|Jayapura)$/,
+  Tehran: /^Asia\/Tehran$/,
+  NorthAmerica:
+    /^America\/(New_York|Detroit|Indiana.*|Chicago|Denver|Phoenix|Los_Angeles|Halifax|Toronto|Winnipeg|Edmonton|Vancouver)$/,
+};
+
+export const GENERAL_METHOD: Method = 'MuslimWorldLeague';
+
+/** The method that is usual in an IANA time zone. */
+export function suggestedMethod(timeZone: string): Method {
+  return METHODS.find((method) => ZONES[method]?.test(timeZone)) ?? GENERAL_METHOD;
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { layout } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { Tappable } from '../../components/Tappable';
+import { useMinute } from '../../components/useMinute';
+import { useLanguage } from '../../language/LanguageProvider';
+import { countdownText } from '../../language/prayerText';
+import { type Calculation, PRAYERS } from '../../rules/prayer/settings';
+import { nextTime } from '../../rules/prayer/times';
+import { useAppSelector } from '../../state/hooks';
+import { selectCalculation, selectPlace } from '../../state/prayerSettings';
+import { space } from '../../theme/metrics';
+
+/** The header does not scroll, so its text grows only this far. */
+const MAX_SCALE = 1.3;
+
+function Countdown({
+  calculation,
+  place,
+}: {
+  readonly calculation: Calculation;
+  readonly place: string;
+}): ReactElement {
+  const language = useLanguage();
+  const { t, format } = language;
+  const now = useMinute();
+  const { name, at, estimated } = nextTime(calculation, now, PRAYERS);
+  return (
+    <>
+      <AppText type="caption" tone="muted" maxScale={MAX_SCALE} numberOfLines={1} centred>
+        {t('prayer.next', { place })}
+      </AppText>
+      <AppText type="display" maxScale={1.1} centred>
+        {t(`prayer.names.${name}`)} {format.time(at)}
+      </AppText>
+      <AppText maxScale={MAX_SCALE} centred>
+        {countdownText(language, at, now)}
+        {estimated && ` (${t('prayer.estimated')})`}
+      </AppText>
+    </>
+  );
+}
+
+export function NextPrayer(): ReactElement {
+  const { t } = useLanguage();
+  const navigation = useNavigation();
+  const place = useAppSelector(selectPlace);
+  const calculation = useAppSelector(selectCalculation);
+  return (
+    <Tappable
+      testID="home-next-prayer"
+      style={styles.block}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Prayer' })}
+    >
+      {place && calculation ? (
+        <Countdown calculation={calculation} place={place.name} />
+      ) : (
+        <Row centred>
+          <Icon name="location-outline" size={18} tone="muted" />
+          <AppText type="caption" tone="muted" maxScale={MAX_SCALE} style={layout.shrink}>
+            {t('prayer.invitation')}
+          </AppText>
+        </Row>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({ block: { paddingHorizontal: space.l, paddingBottom: space.l } });

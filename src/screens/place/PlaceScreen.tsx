@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { useLanguage } from '../../language/LanguageProvider';
+import { PlaceEditor } from './PlaceEditor';
+import { usePlaceForm } from './usePlaceForm';
+
+export function PlaceScreen(): ReactElement {
+  const { t } = useLanguage();
+  const { form, save } = usePlaceForm();
+  const { dialog, finish } = useLeaveGuard(form.formState.isDirty);
+  return (
+    <>
+      <PlaceEditor
+        title={t('prayer.place.title')}
+        goesBack
+        form={form}
+        onSave={(place) => finish(() => save(place))}
+      />
+      {dialog}
+    </>
+  );
+}

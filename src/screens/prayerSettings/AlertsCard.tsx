@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { hasExactAlarmSetting, openAppSettings, openExactAlarmSetting } from '../../device/systemSettings';
+import { useLanguage } from '../../language/LanguageProvider';
+import { ALERT_OFFSETS, hasAlerts } from '../../rules/prayer/alerts';
+import { ALERT_MODES, type AlertMode, type Prayer, PRAYERS } from '../../rules/prayer/settings';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { alertPicked } from '../../state/prayerSettings';
+import { useAlertPermission } from './useAlertPermission';
+
+interface NoticeProps {
+  readonly about: 'denied' | 'undetermined' | 'late';
+  readonly onPress: () => Promise<unknown>;
+}
+
+/** What stands between the user and timely alerts, and the button that removes it. */
+function Notice({ about, onPress }: NoticeProps): ReactElement {
+  const { t } = useLanguage();
+  return (
+    <>
+      <AppText type="caption">{t(`prayer.alerts.${about}`)}</AppText>
+      <Button
+        kind="outlined"
+        label={t(`prayer.alerts.remedies.${about}`)}
+        testID={`alerts-${about}`}
+        onPress={() => void onPress()}
+      />
+    </>
+  );
+}
+
+export function AlertsCard(): ReactElement {
+  const { t, format } = useLanguage();
+  const dispatch = useAppDispatch();
+  const modes = useAppSelector((state) => state.prayerSettings.alerts);
+  const { permission, request } = useAlertPermission();
+
+  const labelOf = (mode: AlertMode): string =>
+    mode === 'off' || mode === 'at'
+      ? t(`prayer.alerts.${mode}`)
+      : t('prayer.alerts.before', {
+          span: format.count('minutes', Math.max(...ALERT_OFFSETS[mode]), 'oblique'),
+        });
+  const choose = async (prayer: Prayer, mode: AlertMode): Promise<void> => {
+    if (mode === 'off' || permission === 'granted' || (await request()))
+      dispatch(alertPicked({ prayer, mode }));
+  };
+
+  return (
+    <Card title={t('prayer.alerts.title')}>
+      {permission === 'unavailable' && <AppText type="caption">{t('prayer.alerts.unavailable')}</AppText>}
+      {permission === 'denied' && <Notice about="denied" onPress={openAppSettings} />}
+      {permission === 'undetermined' && hasAlerts(modes) && <Notice about="undetermined" onPress={request} />}
+      {permission === 'granted' && hasExactAlarmSetting() && (
+        <Notice about="late" onPress={openExactAlarmSetting} />
+      )}
+      {PRAYERS.map((prayer) => (
+        <View key={prayer}>
+          <AppText>{t(`prayer.names.${prayer}`)}</AppText>
+          <ChoiceChips
+            label={t(`prayer.names.${prayer}`)}
+            options={ALERT_MODES}
+            chosen={modes[prayer]}
+            labelOf={labelOf}
+            disabled={permission === 'denied' || permission === 'unavailable'}
+            testID={`alert-${prayer}`}
+            onChoose={(mode) => void choose(prayer, mode)}
+          />
+        </View>
+      ))}
+      {permission === 'granted' && (
+        <AppText type="caption" tone="muted">
+          {t('prayer.alerts.horizon')}
+        </AppText>
+      )}
+    </Card>
+  );
+}

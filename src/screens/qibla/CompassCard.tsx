@@ -1,0 +1,62 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { useLanguage } from '../../language/LanguageProvider';
+import { isAligned, turnBetween, wholeDegrees } from '../../rules/prayer/qibla';
+import { Dial } from './Dial';
+import { useCompass } from './useCompass';
+
+interface GuideProps {
+  readonly bearing: number;
+  readonly trueHeading: number;
+  readonly needsCalibration: boolean;
+}
+
+function Guide({ bearing, trueHeading, needsCalibration }: GuideProps): ReactElement {
+  const { t } = useLanguage();
+  const aligned = isAligned(trueHeading, bearing);
+  const turn = turnBetween(trueHeading, bearing) > 0 ? 'turnRight' : 'turnLeft';
+  const guidance = t(`prayer.qibla.${aligned ? 'aligned' : turn}`);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(guidance);
+  }, [guidance]);
+  return (
+    <>
+      <Dial bearing={bearing} heading={trueHeading} aligned={aligned} />
+      <AppText type="title" tone={aligned ? 'accent' : 'ink'} testID="qibla-guidance" centred>
+        {guidance}
+      </AppText>
+      <AppText testID="qibla-heading" centred>
+        {t('prayer.qibla.heading', { degrees: wholeDegrees(trueHeading) })}
+      </AppText>
+      <AppText type="caption" tone={needsCalibration ? 'danger' : 'muted'} centred>
+        {t(needsCalibration ? 'prayer.qibla.calibrate' : 'prayer.qibla.holdFlat')}
+      </AppText>
+    </>
+  );
+}
+
+export function CompassCard({ bearing }: { readonly bearing: number }): ReactElement {
+  const { t } = useLanguage();
+  const { reading, allow } = useCompass();
+  const { width, height } = useWindowDimensions();
+  // The heading is that of the phone's top edge, which on a turned screen is not "up".
+  const sideways = width > height;
+  return (
+    <Card>
+      {reading.state === 'pointing' && !sideways ? (
+        <Guide bearing={bearing} {...reading} />
+      ) : (
+        <AppText tone="muted" centred>
+          {t(`prayer.qibla.${reading.state === 'pointing' ? 'sideways' : reading.state}`)}
+        </AppText>
+      )}
+      {reading.state === 'needsPermission' && (
+        <Button label={t('prayer.qibla.allow')} testID="qibla-allow" onPress={allow} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { CardStack } from '../../components/CardStack';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useLanguage } from '../../language/LanguageProvider';
+import { nearnessToKaaba, qiblaBearing, wholeDegrees } from '../../rules/prayer/qibla';
+import type { Position } from '../../rules/prayer/settings';
+import { useAppSelector } from '../../state/hooks';
+import { selectPlace } from '../../state/prayerSettings';
+import { PlaceLink } from '../place/PlaceLink';
+import { CompassCard } from './CompassCard';
+
+function Direction({ position }: { readonly position: Position }): ReactElement {
+  const { t } = useLanguage();
+  const nearness = nearnessToKaaba(position);
+  if (nearness === 'at') {
+    return (
+      <EmptyState icon="cube" title={t('prayer.qibla.atKaaba')} advice={t('prayer.qibla.atKaabaAdvice')} />
+    );
+  }
+  const bearing = qiblaBearing(position);
+  return (
+    <>
+      <Card>
+        <AppText type="display" tone="accent" testID="qibla-bearing" centred>
+          {t('prayer.qibla.degrees', { degrees: wholeDegrees(bearing) })}
+        </AppText>
+        <AppText type="caption" tone="muted" centred>
+          {t('prayer.qibla.fromNorth')}
+        </AppText>
+        {nearness === 'near' && (
+          <AppText type="caption" centred>
+            {t('prayer.qibla.near')}
+          </AppText>
+        )}
+      </Card>
+      <CompassCard bearing={bearing} />
+    </>
+  );
+}
+
+export function QiblaScreen(): ReactElement {
+  const { t } = useLanguage();
+  const place = useAppSelector(selectPlace);
+  return (
+    <Screen title={t('prayer.qibla.title')} goesBack>
+      <CardStack>
+        {place && <Direction position={place} />}
+        <PlaceLink />
+      </CardStack>
+    </Screen>
+  );
+}
