@@ -23,7 +23,15 @@ export function ReaderTitle({ page }: { readonly page: number }): ReactElement {
       >
         {surahsOnPage(page, language)}
       </AppText>
-      <AppText type="caption" tone="muted" maxScale={1.2} numberOfLines={1} aria-live="polite" style={styles.place} centred>
+      <AppText
+        type="caption"
+        tone="muted"
+        maxScale={1.2}
+        numberOfLines={1}
+        aria-live="polite"
+        style={styles.place}
+        centred
+      >
         {t('quran.reader.beforePageNumber', { juz: pageInfo(page).juz })}
         <Text testID="reader-page-number">{format.number(page)}</Text>
       </AppText>
