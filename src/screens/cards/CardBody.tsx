@@ -6,12 +6,13 @@ import { layout } from '../../components/layout';
 import { useLanguage } from '../../language/LanguageProvider';
 import { space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
-import { useTextBelow } from './useTextBelow';
+import { useLongText } from './useLongText';
 
 interface Props {
   readonly children: ReactNode;
-  /** Stays in view under the text. */
-  readonly footer: ReactNode;
+  /** These two stay in view under the text. */
+  readonly star: ReactNode;
+  readonly besideStar: ReactNode;
   readonly onPress: () => void;
   readonly testID: string | undefined;
 }
@@ -20,10 +21,10 @@ interface Props {
 const forFingersOnly = { accessible: false, tabIndex: -1 } as const;
 
 /** The part of the card that takes taps. A long text scrolls inside it. */
-export function CardBody({ children, footer, onPress, testID }: Props): ReactElement {
+export function CardBody({ children, star, besideStar, onPress, testID }: Props): ReactElement {
   const { t } = useLanguage();
   const styles = useStyles();
-  const { scroller, watchers, hasMore, showMore } = useTextBelow();
+  const { scroller, watchers, hiddenPart, showHiddenPart } = useLongText();
   return (
     <Pressable {...forFingersOnly} testID={testID} style={styles.body} onPress={onPress}>
       <ScrollView
@@ -39,19 +40,20 @@ export function CardBody({ children, footer, onPress, testID }: Props): ReactEle
           {children}
         </Pressable>
       </ScrollView>
-      <View style={[styles.footer, hasMore && styles.underMore]}>
-        {footer}
-        {hasMore && (
-          <View style={styles.more}>
+      <View style={[styles.footer, hiddenPart === 'below' && styles.cutsText]}>
+        <View style={styles.side}>{besideStar}</View>
+        {star}
+        <View style={styles.side}>
+          {hiddenPart && (
             <Chip
-              testID="dhikr-more"
-              icon="arrow-down"
-              label={t('adhkar.cards.more')}
-              maxScale={1.2}
-              onPress={showMore}
+              testID={`dhikr-text-${hiddenPart}`}
+              icon={hiddenPart === 'below' ? 'arrow-down' : 'arrow-up'}
+              label={t(`adhkar.cards.${hiddenPart}`)}
+              maxScale={1.1}
+              onPress={showHiddenPart}
             />
-          </View>
-        )}
+          )}
+        </View>
       </View>
     </Pressable>
   );
@@ -61,7 +63,7 @@ const useStyles = themedStyles((surface) => ({
   body: { flex: 1, userSelect: 'none' },
   content: { flexGrow: 1 },
   words: { flexGrow: 1, justifyContent: 'center', gap: space.s, padding: space.m },
-  footer: { borderTopWidth: 1, borderTopColor: surface.background },
-  underMore: { borderTopColor: surface.divider },
-  more: { position: 'absolute', top: 0, end: space.m },
+  footer: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: surface.background },
+  cutsText: { borderTopColor: surface.divider },
+  side: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -35,7 +35,7 @@ function writtenCount({ t, format }: Language, done: number, total: Target): str
 /** The largest type in which the text stays inside the star. */
 function fittingSize(starSize: number, text: string): number {
   const lengths = text.split('\n').map((line) => line.length);
-  return (starSize * 1.4) / Math.max(...lengths, 6);
+  return (starSize * (lengths.length > 1 ? 1.1 : 1.4)) / Math.max(...lengths, 6);
 }
 
 export function CountStar({ dhikr, onPress, testID }: Props): ReactElement {
@@ -47,6 +47,7 @@ export function CountStar({ dhikr, onPress, testID }: Props): ReactElement {
   const isAtTarget = done === total;
   return (
     <Tappable
+      testID="dhikr-counter"
       aria-label={language.t('adhkar.cards.count', { spoken: countInWords(language, done, total) })}
       aria-live="polite"
       style={{ marginVertical: space.xs }}

@@ -6,7 +6,6 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DhikrText } from '../../components/DhikrText';
-import { Row } from '../../components/Row';
 import { MULK_DHIKR_ID } from '../../content/adhkar/catalogue';
 import type { Dhikr } from '../../content/adhkar/types';
 import { tick } from '../../device/haptics';
@@ -46,13 +45,11 @@ export const DhikrCard = memo(function DhikrCard({ dhikr, isCurrent, onReachTarg
       <CardBody
         testID={isCurrent ? 'dhikr-card' : undefined}
         onPress={isMulk ? openMulk : count}
-        footer={
-          <Row centred>
-            <CountStar dhikr={dhikr} testID={isCurrent ? 'dhikr-count' : undefined} onPress={count} />
-            {isMulkUnread && (
-              <Button kind="outlined" label={t('adhkar.cards.mulkRead')} testID="mulk-read" onPress={count} />
-            )}
-          </Row>
+        star={<CountStar dhikr={dhikr} testID={isCurrent ? 'dhikr-count' : undefined} onPress={count} />}
+        besideStar={
+          isMulkUnread && (
+            <Button kind="outlined" label={t('adhkar.cards.mulkRead')} testID="mulk-read" onPress={count} />
+          )
         }
       >
         {dhikr.title !== null && (

@@ -1,0 +1,352 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { launch, relaunch, resumeApp, storage, storedSlice, tap, wait } from '../../../test/app';
+import {
+  awaitSlide,
+  cardNumber,
+  launchAdhkar,
+  listedProgress,
+  openRow,
+  shownCount,
+  tapCard,
+  textOf,
+} from '../../../test/cards';
+import { fiveCountedYears } from '../../../test/countedYears';
+import { swipe } from '../../../test/pager';
+import { builtInAdhkar, MULK_DHIKR_ID } from '../../content/adhkar/catalogue';
+import { storageKey } from '../../state/storage/format';
+import { fonts } from '../../theme/fonts';
+
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
+beforeEach(() => impactAsync.mockReset().mockResolvedValue(undefined));
+
+const TODAY = '2027-01-22';
+const MORNING = builtInAdhkar('morning');
+const SLEEP = builtInAdhkar('sleep');
+const THRICE = MORNING.findIndex(({ targetCount }) => targetCount === 3);
+const THIRTY_THREE = SLEEP.findIndex(({ targetCount }) => targetCount === 33);
+
+const finished = (cards) => ({
+  daily: { [TODAY]: Object.fromEntries(cards.map(({ id, targetCount }) => [id, [targetCount]])) },
+});
+
+/** Opens a category with the cards before this one finished. */
+async function openAt(categoryId, index, file = {}) {
+  await launchAdhkar({ progress: finished(builtInAdhkar(categoryId).slice(0, index)), ...file });
+  await tap(`category-${categoryId}`);
+}
+const barValue = () => screen.getByRole('progressbar').props['aria-valuenow'];
+
+describe('counting', () => {
+  test('acceptance 5: three taps show 3/3, tick, advance and add one to the list', async () => {
+    await openAt('morning', THRICE);
+    expect([cardNumber(), shownCount()]).toEqual([THRICE + 1, '0/3']);
+    await tapCard(2);
+    expect(impactAsync).not.toHaveBeenCalled();
+    await tapCard();
+    expect([shownCount(), barValue()]).toEqual(['3/3', THRICE + 1]);
+    expect(impactAsync).toHaveBeenCalledTimes(1);
+    await awaitSlide();
+    expect(cardNumber()).toBe(THRICE + 2);
+    await tap('back');
+    expect(listedProgress('morning')).toBe(`${THRICE + 1}/${MORNING.length}`);
+  });
+
+  test('acceptance 6: two undos from 2 reach 0 and disable undo', async () => {
+    await openAt('morning', THRICE);
+    await tapCard(2);
+    await tap('dhikr-undo');
+    expect(screen.getByTestId('dhikr-undo')).toBeEnabled();
+    await tap('dhikr-undo');
+    expect(shownCount()).toBe('0/3');
+    expect(screen.getByTestId('dhikr-undo')).toBeDisabled();
+  });
+
+  test('taps 80 ms apart, and taps with no render between them, each count once', async () => {
+    await openAt('sleep', THIRTY_THREE);
+    await tapCard(2, 80);
+    expect(shownCount()).toBe('2/33');
+    const card = screen.getByTestId('dhikr-card');
+    await act(async () => [1, 2, 3].forEach(() => fireEvent.press(card)));
+    expect(shownCount()).toBe('5/33');
+  });
+
+  test.each([4, 9])('%i fast taps on a card of 3 advance once and leave the next at 0', async (taps) => {
+    await openAt('morning', THRICE);
+    await tapCard(taps, 80);
+    expect(shownCount()).toBe('3/3');
+    await awaitSlide();
+    expect([cardNumber(), shownCount()]).toEqual([THRICE + 2, '0/3']);
+    expect(impactAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('a finished card stays at its target, and undo reopens it', async () => {
+    await openAt('morning', THRICE);
+    await tapCard(3);
+    await awaitSlide();
+    await swipe('cards-pager', 'previous');
+    await tapCard(2);
+    await awaitSlide();
+    expect([cardNumber(), shownCount()]).toEqual([THRICE + 1, '3/3']);
+    await tap('dhikr-undo');
+    expect(shownCount()).toBe('2/3');
+    await tap('back');
+    expect(listedProgress('morning')).toBe(`${THRICE}/${MORNING.length}`);
+  });
+
+  test.each([
+    ['before', 50],
+    ['during', 300],
+  ])('an undo %s the slide keeps the card', async (_when, delay) => {
+    await openAt('morning', THRICE);
+    await tapCard(3);
+    await wait(delay);
+    await tap('dhikr-undo');
+    await awaitSlide();
+    expect([cardNumber(), shownCount()]).toEqual([THRICE + 1, '2/3']);
+  });
+
+  test('a reset can be undone', async () => {
+    await openAt('morning', THRICE);
+    await tapCard(2);
+    await tap('dhikr-reset');
+    expect(shownCount()).toBe('0/3');
+    await tap('dhikr-undo');
+    expect(shownCount()).toBe('2/3');
+  });
+
+  test('a drag that scrolls nothing does not count, and a tap that slips a little does', async () => {
+    await openAt('morning', THRICE);
+    const card = screen.getByTestId('dhikr-card');
+    const finger = (pageX) => ({ nativeEvent: { pageX, pageY: 300, touches: [{}] } });
+    const stroke = (distance) => {
+      fireEvent(card, 'touchStart', finger(100));
+      fireEvent(card, 'touchMove', finger(100 + distance));
+      fireEvent.press(card);
+      fireEvent(card, 'touchEnd', finger(100 + distance));
+    };
+    stroke(8);
+    stroke(150);
+    expect(shownCount()).toBe('1/3');
+    fireEvent.press(screen.getByRole('button', { name: 'العدد 1 من 3، عُدّ مرة' }));
+    expect(shownCount()).toBe('2/3');
+  });
+
+  test('counting goes on where there are no haptics', async () => {
+    impactAsync.mockRejectedValue(new Error('Unavailable'));
+    await openAt('morning', 0);
+    await tapCard();
+    await awaitSlide();
+    expect(cardNumber()).toBe(2);
+  });
+
+  test("a tap renders only the count, and the last one also what shows the category's progress", async () => {
+    await openAt('morning', THRICE);
+    await tapCard();
+
+    const views = () => screen.UNSAFE_root.findAll((node) => typeof node.type === 'string');
+    const parts = ['dhikr-counter', 'cards-progress', 'category-morning', 'home'];
+    const partOf = (node) =>
+      node ? (parts.find((id) => id === node.props.testID) ?? partOf(node.parent)) : 'other';
+    // A view gets a new props object only when whatever holds it has rendered.
+    const renderedByTap = async () => {
+      const before = new Set(views().map((view) => view.props));
+      await tapCard();
+      return new Set(
+        views()
+          .filter((view) => !before.has(view.props))
+          .map(partOf),
+      );
+    };
+    expect(await renderedByTap()).toEqual(new Set(['dhikr-counter']));
+    expect(await renderedByTap()).toEqual(new Set(parts));
+  });
+});
+
+describe('a new day', () => {
+  test('daily counts start again at midnight, a lasting one goes on, and undo stays in today', async () => {
+    const builtIn = MORNING[THRICE].id;
+    await launchAdhkar(
+      {
+        personal: [{}, { dailyReset: false }],
+        favourites: [builtIn, 'personal/1', 'personal/2'],
+        progress: {
+          daily: { [TODAY]: { [builtIn]: [2], 'personal/1': [15] } },
+          lasting: { 'personal/2': [40] },
+        },
+      },
+      `${TODAY}T23:59`,
+    );
+    const onEachCard = async (action) => {
+      await tap('tab-adhkar');
+      await tap('category-favourites');
+      const counts = [];
+      for (let card = 0; card < 3; card++) {
+        await action();
+        counts.push(shownCount());
+        await swipe('cards-pager', 'next');
+      }
+      await tap('back');
+      return counts;
+    };
+    expect(await onEachCard(() => {})).toEqual(['2/3', '15', '40']);
+    await onEachCard(async () => {
+      // The first tap comes before the app has noticed the date.
+      jest.setSystemTime(new Date('2027-01-23T00:01'));
+      await tapCard();
+    });
+    await relaunch();
+    expect(await onEachCard(() => {})).toEqual(['1/3', '1', '41']);
+    const undoTwice = () => tap('dhikr-undo').then(() => tap('dhikr-undo'));
+    expect(await onEachCard(undoTwice)).toEqual(['0/3', '0', '39']);
+  });
+
+  test('after five years of a thousand taps a day, every key loads and progress is a few kilobytes', async () => {
+    const { file, lastingCount } = fiveCountedYears(TODAY);
+    await launchAdhkar(file);
+    expect(screen.queryByTestId('toast')).toBeNull();
+    expect(listedProgress('morning')).toBe(`${MORNING.length}/${MORNING.length}`);
+    await tap('category-personal');
+    await openRow();
+    await tap('dhikr-card');
+    expect(shownCount()).toBe(String(lastingCount + 1));
+    expect(storage.items.get(storageKey('progress')).length).toBeLessThan(5000);
+  });
+
+  test("Home's link follows the time of day and shows the same progress", async () => {
+    await launchAdhkar({ progress: finished(MORNING.slice(0, 2)) });
+    await tap('tab-home');
+    expect(screen.getByTestId('home-adhkar')).toHaveTextContent(new RegExp(`الصباح2 من ${MORNING.length}`));
+    await resumeApp(`${TODAY}T17:00`);
+    await tap('home-adhkar');
+    expect(screen.getByRole('heading', { name: 'أذكار المساء' })).toBeOnTheScreen();
+  });
+});
+
+describe('starting again', () => {
+  test('finishing notes the category, and it can be said again at once', async () => {
+    const cards = builtInAdhkar('after-prayer');
+    await openAt('after-prayer', cards.length - 1);
+    await tapCard(cards.at(-1).targetCount);
+    expect(screen.getByTestId('cards-finished')).toBeOnTheScreen();
+    await tap('cards-restart');
+    expect([cardNumber(), barValue()]).toEqual([1, 0]);
+    expect(storedSlice('notes').byDay[TODAY].categories).toEqual(['after-prayer']);
+  });
+
+  test('asks first while the category is unfinished', async () => {
+    await openAt('morning', 3);
+    await tap('cards-restart');
+    await tap('dialog-cancel');
+    expect([cardNumber(), barValue()]).toEqual([4, 3]);
+    await tap('cards-restart');
+    await tap('dialog-confirm');
+    expect([cardNumber(), barValue()]).toEqual([1, 0]);
+  });
+});
+
+describe('the card', () => {
+  const passageStyle = (dhikr) =>
+    StyleSheet.flatten(screen.getByText(dhikr.passages.at(-1).text).props.style);
+
+  test('shows verses in the Quran font, apart from the instruction, with nothing added at any size', async () => {
+    await openAt('sleep', 0, { appSettings: { fontScale: 0.8 } });
+    expect(textOf('dhikr-instruction')).toBe(SLEEP[0].instruction);
+    expect(screen.getByTestId('text-smaller')).toBeDisabled();
+    const smallest = passageStyle(SLEEP[0]).fontSize;
+    for (let step = 0; step < 12; step++) {
+      await tap('text-larger');
+      const shown = within(screen.getByTestId('dhikr-text')).getAllByText(/./);
+      expect(shown.map(({ props }) => props.children)).toEqual(SLEEP[0].passages.map(({ text }) => text));
+    }
+    expect(passageStyle(SLEEP[0])).toMatchObject({
+      fontFamily: fonts.quran,
+      fontSize: expect.closeTo(smallest * 2.5),
+    });
+    expect(screen.getByTestId('text-larger')).toBeDisabled();
+    expect([storedSlice('appSettings').fontScale, shownCount()]).toEqual([2, '0/3']);
+  });
+
+  test('expands its source in the chosen numerals, without counting', async () => {
+    await launch();
+    await tap('tab-adhkar');
+    await tap('category-sleep');
+    await tap('dhikr-source');
+    expect(screen.getByTestId('dhikr-source-details')).toHaveTextContent('صحيح البخاري ٥٠١٧');
+    expect(shownCount()).toBe('٠ / ٣');
+  });
+
+  test('says when its text goes on below, and at the end leads back to the start', async () => {
+    await openAt('morning', 0);
+    const scroller = screen.getByTestId('dhikr-scroll');
+    fireEvent(scroller, 'layout', { nativeEvent: { layout: { height: 400 } } });
+    fireEvent(scroller, 'contentSizeChange', 360, 700);
+    await tap('dhikr-text-below');
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 280 });
+    fireEvent.scroll(scroller, { nativeEvent: { contentOffset: { y: 300 } } });
+    await tap('dhikr-text-above');
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 0 });
+    expect(shownCount()).toBe('0/1');
+  });
+});
+
+describe('Surah al-Mulk', () => {
+  test('acceptance 3: reading it leaves the main position, and counting it rewinds it', async () => {
+    const mulk = SLEEP.findIndex(({ id }) => id === MULK_DHIKR_ID);
+    await openAt('sleep', mulk, { positions: [{ context: 'main', page: 50 }] });
+    await tap('dhikr-card');
+    expect(textOf('reader-page-number')).toBe('562');
+    await swipe('reader-pager', 'next');
+    await wait(15_000);
+    await tap('back');
+    expect(storedSlice('positions')).toMatchObject({ main: { page: 50 }, mulk: { page: 563 } });
+    expect(shownCount()).toBe('0/1');
+
+    await tap('mulk-read');
+    await awaitSlide();
+    expect([cardNumber(), barValue()]).toEqual([mulk + 2, mulk + 1]);
+    expect(storedSlice('positions')).toMatchObject({ main: { page: 50 }, mulk: { page: 562 } });
+    expect(storedSlice('notes').byDay).toEqual({});
+  });
+});
+
+describe('favourites', () => {
+  test('start empty, and a starred card brings its count along', async () => {
+    await openAt('morning', THRICE);
+    await tap('back');
+    await tap('category-favourites');
+    expect(screen.getByTestId('favourites-empty')).toBeOnTheScreen();
+    await tap('back');
+    await tap('category-morning');
+    await tapCard(2);
+    await tap('dhikr-favourite');
+    await tap('back');
+    await tap('category-favourites');
+    await tapCard();
+    await tap('back');
+    expect(listedProgress('favourites')).toBe('1/1');
+    expect(listedProgress('morning')).toBe(`${THRICE + 1}/${MORNING.length}`);
+  });
+
+  test('an unstarred card stays under the finger until the screen is left', async () => {
+    const [first, second] = MORNING.slice(THRICE).map(({ id }) => id);
+    await launchAdhkar({ favourites: [first, second] });
+    await tap('category-favourites');
+    await tap('dhikr-favourite');
+    await tap('dhikr-card');
+    expect(storedSlice('progress').daily[TODAY]).toEqual({ [first]: [1] });
+    await tap('back');
+    expect(listedProgress('favourites')).toBe('0/1');
+  });
+});
+
+test('daily situations open as a titled list, and a row opens its card', async () => {
+  const situation = builtInAdhkar('daily')[4];
+  await launchAdhkar();
+  await tap('category-daily');
+  await tap(screen.getByText(situation.title));
+  expect(cardNumber()).toBe(5);
+  expect(screen.getByTestId('dhikr-text')).toHaveTextContent(situation.passages[0].text);
+});

@@ -1,0 +1,33 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { seed } from '../tools/seed/seedFile';
+import { launch, tap, wait } from './app';
+
+/** Starts the app with Western numerals, on the list of categories. */
+export async function launchAdhkar(file = {}, now?: string) {
+  await launch({ now, stored: seed({ ...file, appSettings: { numerals: 'western', ...file.appSettings } }) });
+  await tap('tab-adhkar');
+}
+
+/** Taps the current card, with this long between taps and no wait after the last. */
+export async function tapCard(times = 1, gapMs = 0) {
+  for (let taps = 0; taps < times; taps++) {
+    if (taps > 0 && gapMs > 0) await wait(gapMs);
+    await act(async () => fireEvent.press(screen.getByTestId('dhikr-card')));
+  }
+}
+
+/** Lets the pause after a finished card pass, and then the slide that it starts. */
+export async function awaitSlide() {
+  await wait();
+  await wait();
+}
+
+export const textOf = (testID: string) => screen.getByTestId(testID).props.children;
+export const shownCount = () => textOf('dhikr-count');
+export const cardNumber = () => Number.parseInt(textOf('cards-position'));
+export const listedProgress = (categoryId: string) => textOf(`category-${categoryId}-progress`);
+
+export async function openRow(index = 0) {
+  await tap(screen.getAllByTestId('dhikr-row')[index]);
+}

@@ -1,0 +1,18 @@
+import { builtInAdhkar } from '../src/content/adhkar/catalogue';
+import { shiftDay } from '../src/rules/days';
+import { storedProgress, tapped } from '../src/state/progress';
+import { personalDhikr } from '../tools/seed/adhkar';
+
+const DAYS = 1826;
+const TAPS_A_DAY = 1000;
+
+/** Five years up to this day, played through the reducer: the morning adhkar, then a count that is never reset. */
+export function fiveCountedYears(today: string) {
+  const lasting = personalDhikr({ dailyReset: false });
+  const morning = builtInAdhkar('morning').flatMap((dhikr) => Array(dhikr.targetCount).fill(dhikr));
+  const adhkar = [...morning, ...Array(TAPS_A_DAY - morning.length).fill(lasting)];
+  let progress = storedProgress.defaults;
+  for (let ago = DAYS - 1; ago >= 0; ago--)
+    progress = storedProgress.reducer(progress, tapped({ day: shiftDay(today, -ago), adhkar }));
+  return { file: { progress, personal: [lasting] }, lastingCount: DAYS * (TAPS_A_DAY - morning.length) };
+}
