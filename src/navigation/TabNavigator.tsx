@@ -7,13 +7,18 @@ import { PrayerScreen } from '../screens/prayer/PrayerScreen';
 import { QuranIndexScreen } from '../screens/quranIndex/QuranIndexScreen';
 import type { TabRoutes } from '../screens/routes';
 import { WirdScreen } from '../screens/wird/WirdScreen';
+import { tabLayout } from './coveredScreens';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenLayout={tabLayout}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Quran" getComponent={() => QuranIndexScreen} />
       <Tabs.Screen name="Adhkar" getComponent={() => CategoriesScreen} />
