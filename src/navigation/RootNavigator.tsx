@@ -17,7 +17,6 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WirdSetupScreen } from '../screens/wirdSetup/WirdSetupScreen';
 import { useAppDispatch } from '../state/hooks';
 import { syncToday } from '../state/today';
-import { DETACHES_COVERED_SCREENS } from './coveredScreens';
 import { TabNavigator } from './TabNavigator';
 import { useBrowserBack } from './useBrowserBack';
 
@@ -35,10 +34,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
       onStateChange={() => dispatch(syncToday())}
     >
-      <Stack.Navigator
-        detachInactiveScreens={DETACHES_COVERED_SCREENS}
-        screenOptions={{ headerShown: false, cardStyle: layout.fill }}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {/* iOS's back gesture would take the swipe that turns to the previous page. */}
         <Stack.Screen name="Reader" getComponent={() => ReaderScreen} options={{ gestureEnabled: false }} />
