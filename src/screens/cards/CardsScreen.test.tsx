@@ -15,6 +15,7 @@ import {
 } from '../../../test/cards';
 import { fiveCountedYears } from '../../../test/countedYears';
 import { swipe } from '../../../test/pager';
+import { seed } from '../../../tools/seed/seedFile';
 import { builtInAdhkar, MULK_DHIKR_ID } from '../../content/adhkar/catalogue';
 import { storageKey } from '../../state/storage/format';
 import { fonts } from '../../theme/fonts';
@@ -328,6 +329,22 @@ describe('favourites', () => {
     await tap('back');
     expect(listedProgress('favourites')).toBe('1/1');
     expect(listedProgress('morning')).toBe(`${THRICE + 1}/${MORNING.length}`);
+  });
+
+  test('a favourite and its count stay with their text when a dhikr comes before it', async () => {
+    const kept = { id: 'personal/kept', text: 'سبحان الله' };
+    await launchAdhkar({ personal: [kept] });
+    await tap('category-personal');
+    await openRow();
+    await tapCard(4);
+    await tap('dhikr-favourite');
+    storage.reset({ ...Object.fromEntries(storage.items), ...seed({ personal: [{}, kept] }) });
+    await relaunch();
+    await tap('tab-adhkar');
+    expect(listedProgress('personal')).toBe('1/2');
+    await tap('category-favourites');
+    expect(screen.getByTestId('dhikr-text')).toHaveTextContent(kept.text);
+    expect(shownCount()).toBe('4');
   });
 
   test('an unstarred card stays under the finger until the screen is left', async () => {
