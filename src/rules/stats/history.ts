@@ -29,12 +29,23 @@ export function historyItems(ledger: Ledger, calendar: CalendarName, filter: Sta
   return items;
 }
 
-/** Where the month's heading is. Failing that the nearest earlier one, and failing that the oldest. */
-export function headingIndex(items: readonly HistoryItem[], { year, month }: Month): number {
+export function isHeading(item: HistoryItem): item is Month {
+  return typeof item !== 'number';
+}
+
+export interface HistoryPart {
+  readonly items: readonly HistoryItem[];
+  /** The nearest of the months that were left out. */
+  readonly laterMonth: Month | undefined;
+}
+
+/** The list from the month's heading on. Failing that from the nearest earlier one, or else the oldest. */
+export function startingAt(items: readonly HistoryItem[], { year, month }: Month): HistoryPart {
   const index = items.findIndex(
-    (item) => typeof item !== 'number' && (item.year < year || (item.year === year && item.month <= month)),
+    (item) => isHeading(item) && (item.year < year || (item.year === year && item.month <= month)),
   );
-  return index >= 0 ? index : items.findLastIndex((item) => typeof item !== 'number');
+  const start = index >= 0 ? index : items.findLastIndex(isHeading);
+  return { items: items.slice(start), laterMonth: items.slice(0, start).findLast(isHeading) };
 }
 
 export function milestonesByDay(

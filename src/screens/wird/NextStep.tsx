@@ -25,7 +25,7 @@ export function NextStepButton(): ReactElement {
     />
   ) : (
     <Button
-      label={t('stats.invitation.start')}
+      label={t('stats.makePlan')}
       testID="wird-start-setup"
       onPress={() => navigation.navigate('WirdSetup')}
     />

@@ -16,9 +16,9 @@ export interface Phrases extends Language {
   span(range: DayRange): string;
   /** «رجب – شعبان ١٤٤٨». */
   monthSpan(range: DayRange, calendar?: CalendarName): string;
-  /** «اكتمل ١٨ من ٢٢ يومًا». */
+  /** «الأيام المكتملة ١٨ من ٢٢». */
   completeOf(totals: Pick<Totals, 'completeDays' | 'days'>): string;
-  /** «اكتمل ١٨ من ٢٢ يومًا، ١١٥ صفحة». */
+  /** «١١٥ صفحة، الأيام المكتملة ١٨ من ٢٢». */
   totals(totals: Totals): string;
   /** A count of pages, to one decimal place. */
   pages(count: number): string;
@@ -31,11 +31,11 @@ function rounded(value: number): number {
   return Math.max(1, Math.round(value * 10)) / 10;
 }
 
-function createPhrases({ t, format }: Language, calendar: CalendarName): Phrases {
+function createPhrases(language: Language, calendar: CalendarName): Phrases {
+  const { t, format } = language;
   const date = (day: Day): string => format.date(day, calendar);
   const phrases: Phrases = {
-    t,
-    format,
+    ...language,
     calendar,
     date,
     span: ({ first, last }) => {
@@ -56,8 +56,8 @@ function createPhrases({ t, format }: Language, calendar: CalendarName): Phrases
       });
     },
     completeOf: ({ completeDays, days }) =>
-      t('stats.completeOf', { done: completeDays, days: format.count('days', days, 'oblique') }),
-    totals: (totals) => phrases.clauses([phrases.completeOf(totals), phrases.pages(totals.pages)]),
+      completeDays > 0 ? t('stats.completeOf', { done: completeDays, days }) : t('stats.noneComplete'),
+    totals: (totals) => phrases.clauses([phrases.pages(totals.pages), phrases.completeOf(totals)]),
     pages: (count) => (count > 0 ? format.count('pages', rounded(count)) : t('stats.noPages')),
     named: (name, value) => t('stats.named', { name, value }),
     clauses: (clauses) => clauses.filter(Boolean).join(t('stats.comma')),

@@ -38,11 +38,13 @@ export const DayRow = memo(function DayRow({ day, today, entry, milestones = [] 
       style={styles.row}
       onPress={() => navigation.navigate('DayLog', { day })}
     >
-      <StarBadge size={48} filled={isComplete}>
-        <AppText type="heading" tone={isComplete ? 'onAccent' : 'ink'} scale={0.9} maxScale={1.1}>
-          {phrases.format.number(dateIn(phrases.calendar, day).dayOfMonth)}
-        </AppText>
-      </StarBadge>
+      <View style={styles.star}>
+        <StarBadge size={48} filled={isComplete}>
+          <AppText type="heading" tone={isComplete ? 'onAccent' : 'ink'} scale={0.9} maxScale={1.1}>
+            {phrases.format.number(dateIn(phrases.calendar, day).dayOfMonth)}
+          </AppText>
+        </StarBadge>
+      </View>
       <View style={layout.fill}>
         <Row spread wraps>
           <AppText style={layout.shrink}>{words.date}</AppText>
@@ -86,7 +88,7 @@ export const DayRow = memo(function DayRow({ day, today, entry, milestones = [] 
 const useStyles = themedStyles((surface) => ({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: space.m,
     marginHorizontal: space.l,
     paddingTop: space.xs,
@@ -94,6 +96,7 @@ const useStyles = themedStyles((surface) => ({
     borderBottomWidth: 1,
     borderBottomColor: surface.divider,
   },
+  star: { marginTop: space.s },
   categories: { columnGap: space.m },
   category: { columnGap: space.xs },
   milestone: {

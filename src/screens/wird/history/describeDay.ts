@@ -18,8 +18,11 @@ interface DayWords {
 function describeMilestone({ t, format }: Phrases, milestone: Milestone): string {
   if (milestone.kind === 'khatma') return t('stats.history.khatma', { number: milestone.khatma.number });
   const { dailyPages, categoryIds } = milestone.plan;
-  const parts = [format.count('pages', dailyPages), ...categoryIds.map((id) => t(`categories.name.${id}`))];
-  return t(`stats.history.${milestone.kind}`, { plan: format.list(parts) });
+  const pages = format.count('pages', dailyPages);
+  const categories = format.list(categoryIds.map((id) => t(`categories.shortName.${id}`)));
+  return t(`stats.history.${milestone.kind}`, {
+    plan: categories ? t('stats.history.withAdhkar', { pages, categories }) : pages,
+  });
 }
 
 function describePages({ t, format }: Phrases, { status, pagesRead, planPagesSnapshot }: Entry): string {

@@ -8,6 +8,7 @@ import { ratio } from '../../../rules/stats/totals';
 import { space } from '../../../theme/metrics';
 import { themedStyles } from '../../../theme/theme';
 import { Legend } from '../Legend';
+import { scaleToFit } from '../scaleToFit';
 
 export interface Bar {
   readonly testID: string;
@@ -75,6 +76,7 @@ export function BarChart({ bars, ceiling, summary, testID }: Props): ReactElemen
         <View style={styles.plot}>
           <AppText
             type="tiny"
+            scale={scaleToFit(figure, 4.5)}
             maxScale={1.1}
             centred
             style={{ marginBottom: heightOf(Math.max(value, target)) }}

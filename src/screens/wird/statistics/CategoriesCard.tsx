@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '../../../components/Card';
-import { useLanguage } from '../../../language/LanguageProvider';
 import { ratio } from '../../../rules/stats/totals';
 import { useAppSelector } from '../../../state/hooks';
 import { selectCategoryHabits } from '../../../state/stats';
+import { usePhrases } from '../usePhrases';
 import { ShareRow } from './ShareRow';
 
 export function CategoriesCard(): ReactElement | null {
-  const { t, format } = useLanguage();
+  const { t, format, clauses } = usePhrases();
   const habits = useAppSelector(selectCategoryHabits);
   if (habits.length === 0) return null;
   return (
@@ -19,11 +19,10 @@ export function CategoriesCard(): ReactElement | null {
           name={t(`categories.shortName.${id}`)}
           note={
             days > 0
-              ? t('stats.categories.detail', {
-                  done: doneDays,
-                  days: format.count('days', days, 'oblique'),
-                  streak,
-                })
+              ? clauses([
+                  t('common.outOf', { done: doneDays, total: days }),
+                  streak > 0 && t('stats.categories.streak', { days: format.count('days', streak) }),
+                ])
               : t('stats.categories.notYet')
           }
           share={ratio(doneDays, days)}

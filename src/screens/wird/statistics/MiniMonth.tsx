@@ -20,6 +20,7 @@ interface Props {
   readonly onOpen: (month: Month) => void;
 }
 
+export const MONTHS_IN_ROW = 4;
 const MOST_WEEKS = 6;
 const WEEK_HEIGHT = 10;
 const MARK_HEIGHT = 8;
@@ -66,7 +67,12 @@ export function MiniMonth({ ledger, month, range, onOpen }: Props): ReactElement
 }
 
 const useStyles = themedStyles((surface) => ({
-  month: { width: '25%', justifyContent: 'flex-end', padding: space.xs },
+  month: {
+    width: `${100 / MONTHS_IN_ROW}%`,
+    justifyContent: 'flex-end',
+    paddingVertical: space.xs,
+    paddingHorizontal: 7,
+  },
   weeks: { height: MOST_WEEKS * WEEK_HEIGHT },
   run: { position: 'absolute', height: MARK_HEIGHT, borderRadius: 2.5 },
   outside: {

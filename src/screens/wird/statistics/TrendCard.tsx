@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
+import { monthOf, monthRange } from '../../../rules/calendars';
 import { type Period, ratio, type Window, windowBefore } from '../../../rules/stats/totals';
 import { useAppSelector } from '../../../state/hooks';
 import { selectLedger, selectSummary } from '../../../state/stats';
@@ -13,8 +14,9 @@ import { PeriodChart } from './PeriodChart';
 import { ShareRow } from './ShareRow';
 
 export function TrendCard(): ReactElement {
-  const { t, format, clauses, completeOf } = usePhrases();
-  const { shortWindow, longWindow } = useAppSelector(selectSummary);
+  const { t, format, calendar, clauses, completeOf } = usePhrases();
+  const { whole, shortWindow, longWindow } = useAppSelector(selectSummary);
+  const firstMonth = monthOf(calendar, whole.range.first);
   const read = (period: Period): Reading => {
     const value = ratio(period.completeDays, period.days);
     const figure = format.percent(value);
@@ -26,13 +28,23 @@ export function TrendCard(): ReactElement {
         <Comparison recent={shortWindow} />
         <Comparison recent={longWindow} />
       </Row>
-      <PeriodChart
-        unit="month"
-        read={read}
-        totalName={t('stats.trend.total')}
-        ceiling={1}
-        testID="trend-chart"
-      />
+      {monthRange(firstMonth).last >= whole.range.last ? (
+        <ShareRow
+          name={format.month(firstMonth)}
+          note={completeOf(whole)}
+          share={read(whole).value}
+          figure={read(whole).figure}
+          testID="trend-first-month"
+        />
+      ) : (
+        <PeriodChart
+          unit="month"
+          read={read}
+          totalName={t('stats.trend.total')}
+          ceiling={1}
+          testID="trend-chart"
+        />
+      )}
     </Card>
   );
 }

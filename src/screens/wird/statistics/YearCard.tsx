@@ -14,16 +14,18 @@ import { StatusLegend } from '../Legend';
 import { usePhrases } from '../usePhrases';
 import { useShownDay } from '../useShownDay';
 import { YearStepper } from '../YearStepper';
-import { MiniMonth } from './MiniMonth';
+import { MiniMonth, MONTHS_IN_ROW } from './MiniMonth';
 
 export function YearCard({ onOpenMonth }: { readonly onOpenMonth: (month: Month) => void }): ReactElement {
   const { t, calendar, monthSpan, totals } = usePhrases();
   const ledger = useAppSelector(selectLedger);
   const { day, showDay } = useShownDay(ledger.first);
-  const months = monthsAtAGlance(calendar, monthOf(calendar, day).year, ledger.today).map((month) => ({
-    month,
-    range: monthRange(month),
-  }));
+  const months = monthsAtAGlance(calendar, monthOf(calendar, day).year, ledger.today)
+    .map((month) => ({
+      month,
+      range: monthRange(month),
+    }))
+    .filter(({ range }) => range.last >= ledger.first);
   const range = { first: months[0]?.range.first ?? day, last: months.at(-1)?.range.last ?? day };
   const summary = totals(totalsIn(ledger, range));
   return (
@@ -35,7 +37,11 @@ export function YearCard({ onOpenMonth }: { readonly onOpenMonth: (month: Month)
         testID="year"
         onShow={showDay}
       >
-        <View role="group" aria-label={summary} style={styles.months}>
+        <View
+          role="group"
+          aria-label={summary}
+          style={[styles.months, months.length < MONTHS_IN_ROW && styles.centred]}
+        >
           {months.map((month, place) => (
             <MiniMonth key={place} ledger={ledger} {...month} onOpen={onOpenMonth} />
           ))}
@@ -50,5 +56,6 @@ export function YearCard({ onOpenMonth }: { readonly onOpenMonth: (month: Month)
 }
 
 const styles = StyleSheet.create({
-  months: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
+  months: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.s },
+  centred: { justifyContent: 'center' },
 });

@@ -11,6 +11,7 @@ import { useAppSelector } from '../../../state/hooks';
 import { selectBestStreaks, selectSummary } from '../../../state/stats';
 import { radius, space } from '../../../theme/metrics';
 import { SurfaceContext, themedStyles } from '../../../theme/theme';
+import { scaleToFit } from '../scaleToFit';
 import { usePhrases } from '../usePhrases';
 import { describeFigures, type FigureName } from './describeFigures';
 
@@ -45,7 +46,7 @@ export function Figures(): ReactElement {
               <AppText
                 type="figure"
                 tone="accent"
-                scale={current.value.length > 2 ? 1 : 1.3}
+                scale={1.3 * scaleToFit(current.value, 3)}
                 maxScale={1}
                 testID="stat-current-streak"
               >
@@ -62,7 +63,13 @@ export function Figures(): ReactElement {
             <Row key={names[0]} style={styles.tileRow}>
               {names.map((name) => (
                 <Tappable key={name} style={styles.tile} {...control(name)}>
-                  <AppText type="figure" maxScale={1.2} centred testID={`stat-${name}`}>
+                  <AppText
+                    type="figure"
+                    scale={scaleToFit(figures[name].value, 5)}
+                    maxScale={1.2}
+                    centred
+                    testID={`stat-${name}`}
+                  >
                     {figures[name].value}
                   </AppText>
                   <AppText type="tiny" maxScale={1.5} centred>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CardStack } from '../../../components/CardStack';
+import { CatchUpLink } from '../../../components/CatchUpLink';
 import { EmptyState } from '../../../components/EmptyState';
 import { useLanguage } from '../../../language/LanguageProvider';
 import { useAppSelector } from '../../../state/hooks';
@@ -20,8 +21,8 @@ export function Summary({ calendarPlace }: { readonly calendarPlace: ShownDay })
       {!hasPlan && (
         <EmptyState
           icon="book-outline"
-          title={t('stats.invitation.title')}
-          advice={t('stats.invitation.advice')}
+          title={t('wird.invitation.title')}
+          advice={t('wird.invitation.advice')}
           testID="wird-setup-prompt"
         >
           <NextStepButton />
@@ -32,6 +33,7 @@ export function Summary({ calendarPlace }: { readonly calendarPlace: ShownDay })
           <Figures />
           {hasPlan && <NextStepButton />}
           <MonthCalendar place={calendarPlace} />
+          <CatchUpLink />
         </>
       )}
     </CardStack>
