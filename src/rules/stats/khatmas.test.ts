@@ -1,0 +1,51 @@
+import { makeLog } from '../wird/logs';
+import { forecastFrom, ramadanGoalFrom } from './forecast';
+import { countKhatmas } from './khatmas';
+import { makeLedger } from './ledger';
+
+const logsOf = (pagesByDay) =>
+  Object.entries(pagesByDay).map(([day, pagesRead]) =>
+    makeLog(day, { pagesRead, categoriesDone: [] }, { dailyPages: 5, categoryIds: [] }, ''),
+  );
+const ledgerOf = (pagesByDay, today) => makeLedger(logsOf(pagesByDay), [], today);
+
+test('pages past the end of a khatma begin the next', () => {
+  expect(countKhatmas(logsOf({ '2027-01-01': 600, '2027-01-10': 10 }), [], '2027-01-22')).toEqual({
+    page: 6,
+    finished: [{ number: 1, first: '2027-01-01', last: '2027-01-10', loggedPages: 604 }],
+  });
+});
+
+test('a mark does not count again the pages that it includes', () => {
+  const marks = [{ day: '2027-01-10', page: 300, includedPages: 5 }];
+  expect(countKhatmas(logsOf({ '2027-01-09': 40, '2027-01-10': 8 }), marks, '2027-01-22').page).toBe(303);
+});
+
+test('a khatma finished earlier on the day of a mark stays finished', () => {
+  const marks = [{ day: '2027-01-10', page: 0, includedPages: 10 }];
+  const { page, finished } = countKhatmas(
+    logsOf({ '2027-01-01': 600, '2027-01-10': 10 }),
+    marks,
+    '2027-01-22',
+  );
+  expect([page, finished.length]).toEqual([0, 1]);
+});
+
+test('the forecast uses the days since the first log while they are under thirty', () => {
+  const ledger = ledgerOf({ '2027-01-19': 30, '2027-01-22': 10 }, '2027-01-22');
+  expect(forecastFrom(ledger, 504)).toEqual({ pace: 10, finish: '2027-02-01' });
+});
+
+test('there is no forecast after thirty days with no pages', () => {
+  expect(forecastFrom(ledgerOf({ '2026-12-24': 30 }, '2027-01-22'), 30)?.pace).toBe(1);
+  expect(forecastFrom(ledgerOf({ '2026-12-23': 30 }, '2027-01-22'), 30)).toBeNull();
+});
+
+test.each([
+  ['2027-01-29', { duringRamadan: false, deadline: '2027-02-07', dailyPages: 61 }],
+  ['2027-02-08', { duringRamadan: true, deadline: '2027-03-08', dailyPages: 21 }],
+  ['2027-03-08', { duringRamadan: true, deadline: '2027-03-08', dailyPages: 604 }],
+  ['2027-03-09', { duringRamadan: false, deadline: '2028-01-27', dailyPages: 2 }],
+])('the pace for Ramadan on %s', (today, goal) => {
+  expect(ramadanGoalFrom(ledgerOf({}, today), 0)).toEqual(goal);
+});
