@@ -1,0 +1,89 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+
+import { CAIRO, MAKKAH } from '../test/places';
+import { openApp } from '../tools/browser/openApp';
+import { seed } from '../tools/seed/seedFile';
+
+test('acceptance 11: with location denied, manual entry refuses latitude 95 and takes a right one', async ({
+  page,
+  context,
+}) => {
+  // Granting an empty list denies every permission.
+  await context.grantPermissions([]);
+  await openApp(page, { now: '2027-02-08T09:00:00+03:00' });
+  await page.getByTestId('tab-prayer').tap();
+  await page.getByTestId('place-locate').tap();
+  await expect(page.getByText('لم يُسمح بالوصول إلى الموقع')).toBeVisible();
+  await page.getByTestId('place-lat').fill('95');
+  await expect(page.getByText('اكتب عددًا من -٩٠ إلى ٩٠.')).toBeVisible();
+
+  await page.getByTestId('place-lat').fill('٢١٫٤٢');
+  await page.getByTestId('place-lng').fill('39,83');
+  await page.getByTestId('place-name').fill('بيتي');
+  await page.getByTestId('place-save').tap();
+  await expect(page.getByTestId('prayer-time-isha')).toHaveText('٨:١٥ م');
+});
+
+test("the browser's position gives times and a bearing, with no request beyond the app", async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const outside: string[] = [];
+  page.on(
+    'request',
+    (request) =>
+      /^http/.test(request.url()) && !request.url().startsWith(baseURL) && outside.push(request.url()),
+  );
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: CAIRO.lat, longitude: CAIRO.lng });
+  await openApp(page);
+  await page.getByTestId('home-next-prayer').tap();
+  await page.getByTestId('place-locate').tap();
+  await expect(page.getByRole('heading', { name: 'موقعي الحالي' })).toBeVisible();
+  await page.getByTestId('open-qibla').tap();
+  await expect(page.getByTestId('qibla-bearing')).toHaveText('١٣٦°');
+  await expect(page.getByText('لا تصل قراءة من بوصلة')).toBeVisible();
+  expect(outside).toEqual([]);
+});
+
+test('the settings say that alerts need the phone, and a picked city is kept', async ({ page }) => {
+  await openApp(page, { stored: seed({ prayerSettings: { ...MAKKAH, alerts: { fajr: 'at' } } }) });
+  await page.getByTestId('tab-prayer').tap();
+  await page.getByTestId('open-prayer-settings').tap();
+  await expect(page.getByText('التنبيهات تحتاج إلى تطبيق الهاتف')).toBeVisible();
+  await expect(page.getByTestId('alert-dhuhr-at')).toBeDisabled();
+  await page.getByTestId('open-place').tap();
+  await page.getByTestId('place-cities').tap();
+  await page.getByTestId('city-search').fill('جده');
+  await page.getByRole('button', { name: 'جدة' }).tap();
+  await page.getByTestId('place-save').tap();
+  await expect(page.getByTestId('open-place')).toContainText('جدة');
+  await expect(page.getByTestId('toast')).toBeHidden();
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('dhikr-reader:prayerSettings')))
+    .toContain('جدة');
+});
+
+for (const theme of ['light', 'dark']) {
+  test(`the prayer screens pass an accessibility scan in the ${theme} theme`, async ({ page }) => {
+    await openApp(page, { stored: seed({ prayerSettings: CAIRO, appSettings: { theme } }) });
+    for (const step of [
+      'tab-prayer',
+      'open-qibla',
+      'back',
+      'open-prayer-settings',
+      'open-place',
+      'place-cities',
+    ]) {
+      await page.getByTestId(step).filter({ visible: true }).last().tap();
+      const faults = async () =>
+        (await new AxeBuilder({ page }).analyze()).violations
+          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+          .map(({ id, nodes }) => `${step}: ${id} ${nodes[0].html}`);
+      // A screen that is still fading in has too little contrast.
+      await expect.poll(faults).toEqual([]);
+    }
+  });
+}
