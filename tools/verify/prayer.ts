@@ -64,6 +64,7 @@ export function checkPrayer(): Verdict {
     report: [
       `Prayer: each table is read in the zone that it names, with time-zone data ${process.versions.tz}. The limit is ${TOLERANCE_MINUTES} min.`,
       ...verdicts.flatMap(({ report }) => report),
+      '  A table read in UTC proves the instants, not that a device has the current clock for that country.',
     ],
     faults: verdicts.flatMap(({ faults }) => faults),
   };

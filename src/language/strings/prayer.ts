@@ -44,9 +44,10 @@ export const prayer = {
   alerts: {
     title: 'التنبيهات',
     channel: 'مواقيت الصلاة',
-    off: 'بلا تنبيه',
+    how: 'يصلك التنبيه عند دخول الوقت، وقبله بخمس دقائق أو عشر إن شئت.',
+    off: 'لا',
     at: 'عند الوقت',
-    before: 'وقبله بـ{{span}}',
+    before: 'وقبله بـ{{minutes}}',
     due: 'حان وقت صلاة {{name}}',
     soon: '{{name}} بعد {{span}}',
     body: '{{time}}، {{place}}',

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -18,6 +18,8 @@ import { space } from '../../theme/metrics';
 
 /** The header does not scroll, so its text grows only this far. */
 const MAX_SCALE = 1.3;
+/** Below this height, as on a phone turned sideways, one line leaves room for the cards. */
+const SHORT_WINDOW = 480;
 
 function Countdown({
   calculation,
@@ -30,17 +32,21 @@ function Countdown({
   const { t, format } = language;
   const now = useMinute();
   const { name, at, estimated } = nextTime(calculation, now, PRAYERS);
+  const prayer = `${t(`prayer.names.${name}`)} ${format.time(at)}`;
+  const countdown = countdownText(language, at, now) + (estimated ? ` (${t('prayer.estimated')})` : '');
+  if (useWindowDimensions().height < SHORT_WINDOW) {
+    return <AppText maxScale={MAX_SCALE} centred>{`${prayer}، ${countdown}`}</AppText>;
+  }
   return (
     <>
       <AppText type="caption" tone="muted" maxScale={MAX_SCALE} numberOfLines={1} centred>
         {t('prayer.next', { place })}
       </AppText>
       <AppText type="display" maxScale={1.1} centred>
-        {t(`prayer.names.${name}`)} {format.time(at)}
+        {prayer}
       </AppText>
       <AppText maxScale={MAX_SCALE} centred>
-        {countdownText(language, at, now)}
-        {estimated && ` (${t('prayer.estimated')})`}
+        {countdown}
       </AppText>
     </>
   );

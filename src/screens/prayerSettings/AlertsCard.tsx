@@ -35,7 +35,7 @@ function Notice({ about, onPress }: NoticeProps): ReactElement {
 }
 
 export function AlertsCard(): ReactElement {
-  const { t, format } = useLanguage();
+  const { t } = useLanguage();
   const dispatch = useAppDispatch();
   const modes = useAppSelector((state) => state.prayerSettings.alerts);
   const { permission, request } = useAlertPermission();
@@ -43,9 +43,7 @@ export function AlertsCard(): ReactElement {
   const labelOf = (mode: AlertMode): string =>
     mode === 'off' || mode === 'at'
       ? t(`prayer.alerts.${mode}`)
-      : t('prayer.alerts.before', {
-          span: format.count('minutes', Math.max(...ALERT_OFFSETS[mode]), 'oblique'),
-        });
+      : t('prayer.alerts.before', { minutes: Math.max(...ALERT_OFFSETS[mode]) });
   const choose = async (prayer: Prayer, mode: AlertMode): Promise<void> => {
     if (mode === 'off' || permission === 'granted' || (await request()))
       dispatch(alertPicked({ prayer, mode }));
@@ -53,7 +51,9 @@ export function AlertsCard(): ReactElement {
 
   return (
     <Card title={t('prayer.alerts.title')}>
-      {permission === 'unavailable' && <AppText type="caption">{t('prayer.alerts.unavailable')}</AppText>}
+      <AppText type="caption">
+        {t(permission === 'unavailable' ? 'prayer.alerts.unavailable' : 'prayer.alerts.how')}
+      </AppText>
       {permission === 'denied' && <Notice about="denied" onPress={openAppSettings} />}
       {permission === 'undetermined' && hasAlerts(modes) && <Notice about="undetermined" onPress={request} />}
       {permission === 'granted' && hasExactAlarmSetting() && (
