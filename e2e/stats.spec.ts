@@ -14,6 +14,11 @@ async function openWird(page, file, segment = 'summary') {
   await page.getByTestId(`segment-${segment}`).click();
 }
 
+async function openWhole(page, segment) {
+  await page.getByTestId(`segment-${segment}`).click();
+  if (segment === 'statistics') await page.getByTestId('year-caption').waitFor();
+}
+
 const boxOf = (page, testID) => page.getByTestId(testID).boundingBox();
 
 async function jumpTo(page, year, month) {
@@ -99,7 +104,7 @@ for (const theme of ['light', 'dark']) {
       expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
     };
     for (const segment of SEGMENTS) {
-      await page.getByTestId(`segment-${segment}`).click();
+      await openWhole(page, segment);
       await expectNoFault();
     }
     await page.getByTestId('history-jump').click();
@@ -115,7 +120,7 @@ test('at 320 points and twice the text size, nothing spills and every control fi
   await openWird(page, { ...tenYears, appSettings: { numerals: 'western' } });
   await page.addStyleTag({ content: 'html { font-size: 32px }' });
   for (const segment of SEGMENTS) {
-    await page.getByTestId(`segment-${segment}`).click();
+    await openWhole(page, segment);
     const faults = await page.locator('[role=button], [role=radio], [dir=auto]').evaluateAll((elements) =>
       elements
         .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { CardStack } from '../../../components/CardStack';
 import type { Month } from '../../../rules/calendars';
@@ -17,6 +17,8 @@ import { YearCard } from './YearCard';
 export function Statistics({ onOpenMonth }: { readonly onOpenMonth: (month: Month) => void }): ReactElement {
   const hasPlan = useAppSelector(selectHasPlan);
   const hasLogs = useAppSelector(selectHasLogs);
+  // The cards below the first screenful follow in a render that does not hold up the first frame or a touch.
+  const hasOpened = useDeferredValue(true, false);
   if (!hasLogs) {
     return (
       <CardStack>
@@ -29,11 +31,15 @@ export function Statistics({ onOpenMonth }: { readonly onOpenMonth: (month: Mont
     <CardStack>
       <PagesCard />
       <KhatmaCard />
-      <TrendCard />
-      <CategoriesCard />
-      <WeekdaysCard />
-      <RecordsCard />
-      <YearCard onOpenMonth={onOpenMonth} />
+      {hasOpened && (
+        <>
+          <TrendCard />
+          <CategoriesCard />
+          <WeekdaysCard />
+          <RecordsCard />
+          <YearCard onOpenMonth={onOpenMonth} />
+        </>
+      )}
     </CardStack>
   );
 }
