@@ -227,7 +227,8 @@ test('a bookmark is made, renamed, swiped away, brought back and opened', async 
   const row = page.getByTestId('bookmark-50');
   await drag(page, await pointIn(row, 0.9), await pointIn(row, 0.1));
   await expect(page.getByTestId('no-bookmarks')).toBeVisible();
-  await page.getByTestId('toast-undo').tap();
+  // Chromium takes a tap this soon after a fling as stopping the fling.
+  await page.getByTestId('toast-undo').click();
   await expect(row).toContainText('المراجعة');
   await row.tap();
   await expectAt(page, 50);

@@ -17,6 +17,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WirdSetupScreen } from '../screens/wirdSetup/WirdSetupScreen';
 import { useAppDispatch } from '../state/hooks';
 import { syncToday } from '../state/today';
+import { coveringOptions, screenLayout } from './coveredScreens';
 import { TabNavigator } from './TabNavigator';
 import { useBrowserBack } from './useBrowserBack';
 
@@ -34,7 +35,10 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
       onStateChange={() => dispatch(syncToday())}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: layout.fill, ...coveringOptions }}
+        screenLayout={screenLayout}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {/* iOS's back gesture would take the swipe that turns to the previous page. */}
         <Stack.Screen name="Reader" getComponent={() => ReaderScreen} options={{ gestureEnabled: false }} />

@@ -7,7 +7,7 @@ import { PrayerScreen } from '../screens/prayer/PrayerScreen';
 import { QuranIndexScreen } from '../screens/quranIndex/QuranIndexScreen';
 import type { TabRoutes } from '../screens/routes';
 import { WirdScreen } from '../screens/wird/WirdScreen';
-import { tabLayout } from './coveredScreens';
+import { screenLayout } from './coveredScreens';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -15,7 +15,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
-      screenLayout={tabLayout}
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

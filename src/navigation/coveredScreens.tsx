@@ -1,8 +1,10 @@
+import type { StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
-export const DETACHES_COVERED_SCREENS: boolean = true;
+// On phones the navigators themselves put away the screens that are covered.
 
-/** On phones the navigator itself puts away the tabs that are not shown. */
-export function tabLayout({ children }: { readonly children: ReactElement }): ReactElement {
+export const coveringOptions: StackNavigationOptions = {};
+
+export function screenLayout({ children }: { readonly children: ReactElement }): ReactElement {
   return children;
 }

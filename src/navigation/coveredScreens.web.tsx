@@ -5,13 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import type * as Phone from './coveredScreens';
 
 /** A detached screen has no size here, so a FlashList in it would find room for all its rows and draw them. */
-export const DETACHES_COVERED_SCREENS: typeof Phone.DETACHES_COVERED_SCREENS = false;
+export const coveringOptions: typeof Phone.coveringOptions = { detachPreviousScreen: false };
 
-function Tab({ children }: { readonly children: ReactElement }): ReactElement {
+function HiddenWhileCovered({ children }: { readonly children: ReactElement }): ReactElement {
   return <View style={useIsFocused() ? styles.shown : styles.hidden}>{children}</View>;
 }
 
-/** The navigator only stacks its tabs, which leaves the covered ones in reach of the keyboard. */
-export const tabLayout: typeof Phone.tabLayout = ({ children }) => <Tab>{children}</Tab>;
+/** A covered screen keeps its layout, out of reach of the keyboard. */
+export const screenLayout: typeof Phone.screenLayout = ({ children }) => (
+  <HiddenWhileCovered>{children}</HiddenWhileCovered>
+);
 
 const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { flex: 1, visibility: 'hidden' } });

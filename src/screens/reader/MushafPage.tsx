@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { Animated, Image, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
+import { Animated, View } from 'react-native';
 
 import { PAGE_ASPECT, pageImage } from '../../content/quran/pageImages';
 import { useLanguage } from '../../language/LanguageProvider';
@@ -8,8 +7,9 @@ import { describePage } from '../../language/pageNames';
 import type { Fit } from '../../rules/reader/zoom';
 import { radius, space } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/theme';
+import { PageInk } from './PageInk';
 import { PageZoom } from './PageZoom';
-import { zoomGesture } from './zoomGesture';
+import { ZoomTouches } from './ZoomTouches';
 
 interface Props {
   readonly page: number;
@@ -25,7 +25,8 @@ export function MushafPage({ page, isCurrent, fit, onLockChange }: Props): React
   const styles = useStyles();
   const [holds, setHolds] = useState(false);
   const [zoom] = useState(() => new PageZoom(setHolds));
-  const gesture = useMemo(() => zoomGesture(zoom, { isCurrent, holds, fit }), [zoom, isCurrent, holds, fit]);
+  // The text is drawn before the gestures are set up.
+  const isDrawn = useDeferredValue(true, false);
 
   useEffect(() => {
     if (!holds || !isCurrent) return;
@@ -36,28 +37,23 @@ export function MushafPage({ page, isCurrent, fit, onLockChange }: Props): React
   return (
     <View style={styles.paper}>
       <View style={styles.frame}>
-        <GestureDetector gesture={gesture} touchAction="pan-x">
-          <View
-            collapsable={false}
-            style={styles.window}
-            testID="page-window"
-            onLayout={({ nativeEvent }) => zoom.layOut(nativeEvent.layout, fit)}
-          >
-            <Animated.View style={[styles[fit], zoom.style]} testID="page-zoom">
-              <Image
-                accessible
-                aria-label={describePage(page, language)}
-                testID={`page-image-${page}`}
-                source={pageImage(page)}
-                tintColor={usePalette().card.ink}
-                resizeMode="contain"
-                resizeMethod="none"
-                fadeDuration={0}
-                style={styles.ink}
-              />
-            </Animated.View>
-          </View>
-        </GestureDetector>
+        <View
+          style={styles.window}
+          testID="page-window"
+          onLayout={({ nativeEvent }) => zoom.layOut(nativeEvent.layout, fit)}
+        >
+          <Animated.View style={[styles[fit], zoom.style]} testID="page-zoom">
+            <PageInk
+              accessible
+              aria-label={describePage(page, language)}
+              testID={`page-image-${page}`}
+              source={pageImage(page)}
+              tintColor={usePalette().card.ink}
+              resizeMode="contain"
+            />
+          </Animated.View>
+          {isDrawn && <ZoomTouches zoom={zoom} isCurrent={isCurrent} holds={holds} fit={fit} />}
+        </View>
       </View>
     </View>
   );
@@ -83,14 +79,4 @@ const useStyles = themedStyles((_surface, palette) => ({
   window: { flex: 1, margin: space.xs },
   whole: { flex: 1 },
   width: { width: '100%', aspectRatio: PAGE_ASPECT },
-  // iOS decodes a WebP only as large as its view, so the view is made larger and drawn smaller. A zoomed page
-  // then has all its pixels. On Android, `resizeMethod` does the same.
-  ink: {
-    position: 'absolute',
-    top: '-100%',
-    start: '-100%',
-    width: '300%',
-    height: '300%',
-    transform: [{ scale: 1 / 3 }],
-  },
 }));

@@ -1,9 +1,17 @@
-import { type ComposedGesture, Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  type ComposedGesture,
+  Gesture,
+  GestureDetector,
+  type GestureTouchEvent,
+} from 'react-native-gesture-handler';
 
 import type { Fit } from '../../rules/reader/zoom';
 import type { PageZoom } from './PageZoom';
 
-interface Situation {
+interface Props {
+  readonly zoom: PageZoom;
   readonly isCurrent: boolean;
   /** The page is zoomed, or two fingers are on it. */
   readonly holds: boolean;
@@ -15,7 +23,7 @@ const NEVER: [number, number] = [-1e6, 1e6];
 const TAP_DRIFT = 24;
 
 /** Pinch, pan and double-tap. Until the page holds the touches, sideways drags are left to the pager. */
-export function zoomGesture(zoom: PageZoom, { isCurrent, holds, fit }: Situation): ComposedGesture {
+function zoomGesture({ zoom, isCurrent, holds, fit }: Props): ComposedGesture {
   // On the web, a pinch's own focal point counts from the screen's corner and not the view's.
   const trackFingers = ({ allTouches: [one, other] }: GestureTouchEvent): void => {
     if (one && other) zoom.trackPinch({ x: (one.x + other.x) / 2, y: (one.y + other.y) / 2 });
@@ -48,5 +56,15 @@ export function zoomGesture(zoom: PageZoom, { isCurrent, holds, fit }: Situation
         .runOnJS(true)
         .withTestId(isCurrent ? `page-${name}` : ''),
     ),
+  );
+}
+
+/** A clear sheet over a page, which takes the touches that zoom it. */
+export function ZoomTouches({ zoom, isCurrent, holds, fit }: Props): ReactElement {
+  const gesture = useMemo(() => zoomGesture({ zoom, isCurrent, holds, fit }), [zoom, isCurrent, holds, fit]);
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-x">
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
   );
 }
