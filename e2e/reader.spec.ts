@@ -35,7 +35,9 @@ async function openAt(page: Page, number: number) {
 async function expectAt(page: Page, number: number) {
   await expect(page.getByTestId('reader-page-number')).toHaveText(languages.arabic.format.number(number));
   const frame = page.getByTestId('page-window').filter({ has: image(page, number) });
-  await expect(async () => expect((await pointIn(frame)).x).toBeCloseTo(page.viewportSize().width / 2, 0)).toPass({ timeout: 15_000 });
+  await expect(async () =>
+    expect((await pointIn(frame)).x).toBeCloseTo(page.viewportSize().width / 2, 0),
+  ).toPass({ timeout: 15_000 });
   await expect(image(page, number).locator('img')).toHaveAttribute(
     'src',
     new RegExp(`/${String(number).padStart(3, '0')}\\.`),
@@ -227,8 +229,11 @@ test('a bookmark is made, renamed, swiped away, brought back and opened', async 
   const row = page.getByTestId('bookmark-50');
   await drag(page, await pointIn(row, 0.9), await pointIn(row, 0.1));
   await expect(page.getByTestId('no-bookmarks')).toBeVisible();
-  // Chromium takes a tap this soon after a fling as stopping the fling.
-  await page.getByTestId('toast-undo').click();
+  // Chromium takes the first tap after a quick drag as stopping its fling, so the undo may need a second.
+  await expect(async () => {
+    if (await row.isHidden()) await page.getByTestId('toast-undo').tap({ timeout: 1000 });
+    await expect(row).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 15_000 });
   await expect(row).toContainText('المراجعة');
   await row.tap();
   await expectAt(page, 50);
