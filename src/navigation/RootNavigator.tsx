@@ -42,7 +42,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {/* iOS's back gesture would take the swipe that turns to the previous page. */}
         <Stack.Screen name="Reader" getComponent={() => ReaderScreen} options={{ gestureEnabled: false }} />
-        <Stack.Screen name="Cards" getComponent={() => CardsScreen} />
+        <Stack.Screen name="Cards" getComponent={() => CardsScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="DhikrList" getComponent={() => DhikrListScreen} />
         <Stack.Screen name="DhikrEditor" getComponent={() => DhikrEditorScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
