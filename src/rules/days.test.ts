@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { localDate, ZONES } from '../../test/zones';
 import { dateIn, monthOf, monthRange, shiftMonth } from './calendars';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FaultyStorage } from '../../test/FaultyStorage';
 import { openTestStore } from '../../test/openTestStore';
