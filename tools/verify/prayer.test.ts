@@ -23,3 +23,7 @@ test('a time more than three minutes out, or unreadable, is a fault', () => {
   expect(faultsWith('20:11')).toEqual(['makkah 2027-02-08 isha is 4 min from the table']);
   expect(faultsWith('late')).toHaveLength(1);
 });
+
+test('a table whose method the app lacks is a fault', () => {
+  expect(compareTable('elsewhere', { ...table, method: 'Other', days: [row] }).faults).toHaveLength(1);
+});

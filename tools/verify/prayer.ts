@@ -21,7 +21,7 @@ const TOLERANCE_MINUTES = 3;
 export function compareTable(name: string, table: PublishedTable): Verdict {
   const method = METHODS.find((offered) => offered === table.method);
   if (!method)
-    return { report: [`  ${name}: not compared, as the app has no ${table.method} method`], faults: [] };
+    return { report: [], faults: [`${name} needs the ${table.method} method, which the app lacks`] };
   const calculation = { lat: table.latitude, lng: table.longitude, method, asrSchool: table.asr };
   const gaps = table.days.flatMap((row) => {
     const times = timesOn(calculation, row.date);

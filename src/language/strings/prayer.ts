@@ -36,6 +36,8 @@ export const prayer = {
     Morocco: 'المملكة المغربية',
     Turkey: 'تركيا',
     Karachi: 'جامعة العلوم الإسلامية بكراتشي',
+    JAKIM: 'ماليزيا',
+    Kemenag: 'إندونيسيا',
     Singapore: 'سنغافورة',
     Tehran: 'جامعة طهران',
     NorthAmerica: 'الجمعية الإسلامية لأمريكا الشمالية',

@@ -18,6 +18,8 @@ export const METHODS = [
   'Morocco',
   'Turkey',
   'Karachi',
+  'JAKIM',
+  'Kemenag',
   'Singapore',
   'Tehran',
   'NorthAmerica',

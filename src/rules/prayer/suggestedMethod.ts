@@ -13,7 +13,9 @@ const ZONES: Partial<Record<Method, RegExp>> = {
   Morocco: /^Africa\/(Casablanca|El_Aaiun)$/,
   Turkey: /^(Europe|Asia)\/Istanbul$/,
   Karachi: /^Asia\/(Karachi|Kabul|Dhaka|Kolkata|Calcutta)$/,
-  Singapore: /^Asia\/(Singapore|Kuala_Lumpur|Kuching|Brunei|Jakarta|Pontianak|Makassar|Jayapura)$/,
+  JAKIM: /^Asia\/(Kuala_Lumpur|Kuching)$/,
+  Kemenag: /^Asia\/(Jakarta|Pontianak|Makassar|Jayapura)$/,
+  Singapore: /^Asia\/(Singapore|Brunei)$/,
   Tehran: /^Asia\/Tehran$/,
   NorthAmerica:
     /^America\/(New_York|Detroit|Indiana.*|Chicago|Denver|Phoenix|Los_Angeles|Halifax|Toronto|Winnipeg|Edmonton|Vancouver)$/,

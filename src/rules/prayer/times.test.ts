@@ -37,6 +37,21 @@ describe('times', () => {
     expect(gaps).toEqual([90, 120, 120, 90]);
   });
 
+  test.each([
+    ['Asia/Kuala_Lumpur', 3.139, 101.6869, '2026-04-01', '06:05', '19:23'],
+    ['Asia/Jakarta', -6.2088, 106.8456, '2026-05-01', '04:36', '17:50'],
+    ['Asia/Qatar', 25.2839, 51.5288, '2025-03-01', '04:40', '17:39'],
+  ])(
+    'the method usual in %s is within a minute of its published fast',
+    (zone, lat, lng, day, ...published) => {
+      setTimeZone(zone);
+      const { fajr, maghrib } = timesOn({ lat, lng, method: suggestedMethod(zone), asrSchool: 'shafi' }, day);
+      [fajr, maghrib].forEach(({ at }, index) =>
+        expect(Math.abs(minutesUntil(at, new Date(`${day}T${published[index]}`)))).toBeLessThanOrEqual(1),
+      );
+    },
+  );
+
   test("in Berlin's June only Fajr and Isha are estimates, and in January none is", () => {
     setTimeZone('Europe/Berlin');
     const june = timesOn(BERLIN, '2027-06-21');
