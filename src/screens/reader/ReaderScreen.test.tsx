@@ -168,6 +168,18 @@ describe('zoom', () => {
     expectAt(51);
   });
 
+  test.each([
+    ['lifted', 3],
+    ['cancelled', 4],
+  ])('two fingers that are %s free the page with no change of state, as on iOS', async (_how, eventType) => {
+    await putTwoFingersDown();
+    const { handlerTag } = getByGestureTestId('page-pinch');
+    const event = { handlerTag, eventType, state: State.BEGAN, numberOfTouches: 0 };
+    await act(async () => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
+    await turn();
+    expectAt(51);
+  });
+
   test('rotating while zoomed leaves the pager free', async () => {
     await pinchBy(3);
     await resize('reader-pager', 844, 326);

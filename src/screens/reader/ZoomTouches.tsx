@@ -32,6 +32,9 @@ function zoomGesture({ zoom, isCurrent, holds, fit }: Props): ComposedGesture {
     .onTouchesDown(trackFingers)
     .onTouchesMove(trackFingers)
     .onChange(({ scaleChange }) => zoom.pinch(scaleChange))
+    // iOS finalizes only a pinch that began, and two fingers may leave without one.
+    .onTouchesUp(({ numberOfTouches }) => numberOfTouches === 0 && zoom.endPinch())
+    .onTouchesCancelled(() => zoom.endPinch())
     .onFinalize(() => zoom.endPinch());
 
   // It is never disabled on the current page, so the finger that stays after a pinch can go on to pan.
