@@ -16,7 +16,16 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'app.qurandhikr.reader',
     supportsTablet: true,
-    infoPlist: { CFBundleDevelopmentRegion: 'ar', RCTAsyncStorageExcludeFromBackup: true },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'ar',
+      RCTAsyncStorageExcludeFromBackup: true,
+      // Upside down, an iPhone's qibla dial would be half a turn out.
+      UISupportedInterfaceOrientations: [
+        'UIInterfaceOrientationPortrait',
+        'UIInterfaceOrientationLandscapeLeft',
+        'UIInterfaceOrientationLandscapeRight',
+      ],
+    },
   },
   android: {
     package: 'app.qurandhikr.reader',

@@ -4,6 +4,7 @@ import {
   requestForegroundPermissionsAsync,
   watchHeadingAsync,
 } from 'expo-location';
+import { Dimensions } from 'react-native';
 
 import { normalAngle } from '../rules/prayer/qibla';
 import type { Unsubscribe } from './appActivity';
@@ -18,6 +19,15 @@ const NO_TRUE_HEADING = -1;
 /** Accuracy runs from 0 to 3, the best. */
 const FAIR_ACCURACY = 2;
 
+/** Android's own line between a phone and a tablet, in points. */
+const NARROWEST_TABLET = 600;
+
+/** The heading is that of the edge which the maker calls the top. On a tablet any edge may be up. */
+function hasKnownTop(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) < NARROWEST_TABLET;
+}
+
 function readingOf({ trueHeading, accuracy }: LocationHeadingObject): CompassReading {
   if (trueHeading === NO_TRUE_HEADING) return { state: 'noTrueNorth' };
   return {
@@ -29,6 +39,10 @@ function readingOf({ trueHeading, accuracy }: LocationHeadingObject): CompassRea
 
 /** An Android phone with no compass never calls back. */
 export function watchCompass(listener: (reading: CompassReading) => void): Unsubscribe {
+  if (!hasKnownTop()) {
+    listener({ state: 'absent' });
+    return () => undefined;
+  }
   let stopped = false;
   const report = (reading: CompassReading): void => {
     if (!stopped) listener(reading);

@@ -73,6 +73,13 @@ describe('the release configuration', () => {
     ]);
   });
 
+  test('never turns an iPhone upside down, and leaves Android’s back button to the navigator', () => {
+    expect(release.ios.infoPlist.UISupportedInterfaceOrientations.join()).not.toMatch('UpsideDown');
+    expect(release.android.manifest.manifest.application[0].$['android:enableOnBackInvokedCallback']).toBe(
+      'false',
+    );
+  });
+
   test('is right-to-left from the first launch, whatever the phone’s language', () => {
     expect(release.ios.infoPlist.ExpoLocalization_forcesRTL).toBe(true);
     expect(release.android.manifest.manifest.application[0].$['android:supportsRtl']).toBe('true');

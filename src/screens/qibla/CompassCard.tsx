@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -42,7 +42,9 @@ function Guide({ bearing, trueHeading, needsCalibration }: GuideProps): ReactEle
 export function CompassCard({ bearing }: { readonly bearing: number }): ReactElement {
   const { t } = useLanguage();
   const { reading, allow } = useCompass();
-  const { width, height } = useWindowDimensions();
+  // This renders again on a turn. The window's own shape misleads when two apps share the screen.
+  useWindowDimensions();
+  const { width, height } = Dimensions.get('screen');
   // The heading is that of the phone's top edge, which on a turned screen is not "up".
   const sideways = width > height;
   return (

@@ -14,6 +14,11 @@ const ALIGNED = 'أنت متّجه إلى القبلة';
 const point = (...heading) => act(async () => sensors.point(...heading));
 const guidance = () => screen.queryByTestId('qibla-guidance')?.props.children;
 
+const sized = (width, height) => ({ width, height, scale: 2, fontScale: 1 });
+const setScreen = (screen, window = screen) => act(async () => Dimensions.set({ screen, window }));
+
+beforeEach(() => setScreen(sized(390, 844)));
+
 async function openQibla(prayerSettings, status = 'granted') {
   sensors.status = status;
   await launch({ stored: seed({ prayerSettings }) });
@@ -88,15 +93,20 @@ test('a sensor that starts after the screen was left is stopped', async () => {
 });
 
 test('a screen turned sideways shows no dial, which would be a quarter turn out', async () => {
-  const window = Dimensions.get('window');
   await openQibla(BEARING_261);
   await point(261);
-  await act(async () =>
-    Dimensions.set({ window: { ...window, width: window.height, height: window.width } }),
-  );
+  await setScreen(sized(844, 390), sized(300, 390));
   expect(guidance()).toBeUndefined();
-  await act(async () => Dimensions.set({ window }));
+  await setScreen(sized(390, 844), sized(390, 300));
   expect(guidance()).toBe(ALIGNED);
+});
+
+test('a tablet shows the bearing alone, since its top edge is not known', async () => {
+  await setScreen(sized(800, 1280));
+  await openQibla(BEARING_261);
+  await point(261);
+  expect(guidance()).toBeUndefined();
+  expect(screen.getByTestId('qibla-bearing')).toHaveTextContent('٢٦١°');
 });
 
 test('at the Kaaba it says so in place of a bearing', async () => {
