@@ -40,6 +40,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['./plugins/withOnlyNeededPermissions', { isRelease }],
+    './plugins/withRecordsKeptOnFaults',
     ['expo-localization', rightToLeft],
     [
       'expo-splash-screen',

@@ -63,6 +63,10 @@ describe('the release configuration', () => {
     expect(release.ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
   });
 
+  test('builds iOS libraries from source, so that the storage repair is in the app', () => {
+    expect(release.ios.podfileProperties.EXPO_USE_PRECOMPILED_MODULES).toBe('false');
+  });
+
   test('gives iOS no entitlement, no background mode, and one permission, explained in Arabic', () => {
     const { infoPlist, entitlements } = release.ios;
     expect(entitlements).toEqual({});
