@@ -6,7 +6,6 @@ import { Screen } from '../../components/Screen';
 import { useLanguage } from '../../language/LanguageProvider';
 import { selectCards, selectIsDone } from '../../state/adhkar';
 import { useAppStore } from '../../state/hooks';
-import { PersonalList } from '../dhikrList/PersonalList';
 import type { ScreenProps } from '../routes';
 import { Deck } from './Deck';
 
@@ -33,8 +32,6 @@ export function CardsScreen({ route }: ScreenProps<'Cards'>): ReactElement {
       />
     );
   }
-  // Another screen may link to "personal" while it is empty, and only its list can add to it.
-  if (categoryId === 'personal') return <PersonalList />;
   return (
     <Screen title={t(`categories.name.${categoryId}`)} goesBack>
       <CardStack>

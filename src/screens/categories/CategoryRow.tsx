@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
@@ -8,18 +7,14 @@ import { Icon } from '../../components/Icon';
 import type { CategoryId } from '../../content/categories';
 import { useLanguage } from '../../language/LanguageProvider';
 import { useCategoryProgress } from '../../state/useCategoryProgress';
+import { useOpenCategory } from '../useOpenCategory';
 
 export function CategoryRow({ categoryId }: { readonly categoryId: CategoryId }): ReactElement {
   const { t, format } = useLanguage();
-  const navigation = useNavigation();
+  const openCategory = useOpenCategory();
   const { done, total, finished } = useCategoryProgress(categoryId);
   const title = t(`categories.name.${categoryId}`);
   const size = t('adhkar.items', { count: total });
-
-  const open = (): void =>
-    categoryId === 'daily' || categoryId === 'personal'
-      ? navigation.navigate('DhikrList', { categoryId })
-      : navigation.navigate('Cards', { categoryId });
 
   return (
     <BadgeRow
@@ -36,7 +31,7 @@ export function CategoryRow({ categoryId }: { readonly categoryId: CategoryId })
           </AppText>
         </>
       }
-      onPress={open}
+      onPress={() => openCategory(categoryId)}
     />
   );
 }

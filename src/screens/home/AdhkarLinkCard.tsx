@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { categoryIcons } from '../../components/categoryIcons';
@@ -9,10 +8,11 @@ import { adhkarDueAt } from '../../rules/adhkarTime';
 import { useAppSelector } from '../../state/hooks';
 import { selectCalculation } from '../../state/prayerSettings';
 import { useCategoryProgress } from '../../state/useCategoryProgress';
+import { useOpenCategory } from '../useOpenCategory';
 
 export function AdhkarLinkCard(): ReactElement {
   const { t } = useLanguage();
-  const navigation = useNavigation();
+  const openCategory = useOpenCategory();
   const categoryId = adhkarDueAt(useMinute(), useAppSelector(selectCalculation));
   const { done, total } = useCategoryProgress(categoryId);
   return (
@@ -21,7 +21,7 @@ export function AdhkarLinkCard(): ReactElement {
       badge={categoryIcons[categoryId]}
       title={t(`categories.name.${categoryId}`)}
       subtitle={t('common.outOf', { done, total })}
-      onPress={() => navigation.navigate('Cards', { categoryId })}
+      onPress={() => openCategory(categoryId)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -11,7 +11,6 @@ import { Tappable } from '../../components/Tappable';
 import { useLanguage } from '../../language/LanguageProvider';
 import { shiftDay } from '../../rules/days';
 import { useAppDispatch, useAppSelector, useToday } from '../../state/hooks';
-import { selectHasPlan } from '../../state/plan';
 import { dismissReminder } from '../../state/wirdActions';
 import { selectRemindsOfYesterday } from '../../state/wirdDay';
 import { space } from '../../theme/metrics';
@@ -23,10 +22,7 @@ export function MissedLogBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const today = useToday();
-  const hasPlan = useAppSelector(selectHasPlan);
-  // The rule is for an app that opens with a plan, so a first plan does not bring the banner at once.
-  const [openedWithoutPlanOn] = useState(hasPlan ? null : today);
-  if (!useAppSelector(selectRemindsOfYesterday) || openedWithoutPlanOn === today) return null;
+  if (!useAppSelector(selectRemindsOfYesterday)) return null;
   return (
     <Card style={styles.banner}>
       <Row>

@@ -14,6 +14,7 @@ import { currentStreak, streakAtStake } from '../../rules/wird/streak';
 import { useAppSelector } from '../../state/hooks';
 import { selectLogs } from '../../state/logs';
 import { selectWirdToday, type WirdDay } from '../../state/wirdDay';
+import { useOpenCategory } from '../useOpenCategory';
 import { LogTodayButton } from './LogTodayButton';
 
 export function WirdCard(): ReactElement {
@@ -34,7 +35,7 @@ export function WirdCard(): ReactElement {
 
 function TodaysWird({ wirdDay }: { readonly wirdDay: WirdDay }): ReactElement {
   const { t, format } = useLanguage();
-  const navigation = useNavigation();
+  const openCategory = useOpenCategory();
   const logs = useAppSelector(selectLogs);
   const { day, log, portion, effort } = wirdDay;
   const streak = currentStreak(logs, day);
@@ -66,7 +67,7 @@ function TodaysWird({ wirdDay }: { readonly wirdDay: WirdDay }): ReactElement {
               icon={done ? 'checkmark' : undefined}
               filled={done}
               testID={`home-wird-${categoryId}`}
-              onPress={() => navigation.navigate('Cards', { categoryId })}
+              onPress={() => openCategory(categoryId)}
             />
           );
         })}
