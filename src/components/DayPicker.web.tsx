@@ -55,6 +55,7 @@ export function DayPicker({ day, onClose }: DayPickerProps): ReactElement {
               testID={`day-picker-${part}`}
               inputMode="numeric"
               selectTextOnFocus
+              style={{ paddingHorizontal: 0, textAlign: 'center' }}
               value={textOf(part)}
               onChangeText={(text) => setTyped({ ...typed, [part]: text })}
               onSubmitEditing={choose}

@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useLanguage } from '../language/LanguageProvider';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { layout } from './layout';
+import { Row } from './Row';
 
 interface Props {
   readonly onChoose: () => void;
@@ -17,10 +19,15 @@ export function DayPickerDialog({ onChoose, onCancel, children }: Props): ReactE
       title={t('wird.picker.title')}
       onClose={onCancel}
       actions={
-        <>
-          <Button label={t('wird.picker.choose')} testID="day-picker-choose" onPress={onChoose} />
-          <Button label={t('common.cancel')} kind="plain" onPress={onCancel} />
-        </>
+        <Row>
+          <Button
+            label={t('wird.picker.choose')}
+            style={layout.fill}
+            testID="day-picker-choose"
+            onPress={onChoose}
+          />
+          <Button label={t('common.cancel')} kind="outlined" style={layout.fill} onPress={onCancel} />
+        </Row>
       }
     >
       {children}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,12 +15,13 @@ interface Props {
   readonly actions: ReactNode;
 }
 
-/** Open for as long as it is rendered. */
+/** Open for as long as it is rendered and its screen is in view. */
 export function Dialog({ title, onClose, children, actions }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -38,7 +40,11 @@ export function Dialog({ title, onClose, children, actions }: Props): ReactEleme
                 {title}
               </AppText>
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.section}
+            >
               {children}
             </ScrollView>
             <View style={styles.section}>{actions}</View>
@@ -57,6 +63,9 @@ const useStyles = themedStyles((_surface, palette) => ({
     maxWidth: 440,
     gap: space.m,
     paddingBottom: space.l,
+    // In the dark theme the backdrop alone does not part it from the cards behind.
+    borderWidth: 1,
+    borderColor: palette.card.divider,
     borderRadius: radius.card,
     backgroundColor: palette.card.background,
   },

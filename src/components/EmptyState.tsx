@@ -17,13 +17,14 @@ interface Props {
 
 export function EmptyState({ icon, title, advice, children, testID }: Props): ReactElement {
   return (
-    <View style={styles.state} testID={testID}>
+    // With no button in it, a keyboard needs another stop from which to scroll.
+    <View style={styles.state} testID={testID} tabIndex={children ? undefined : 0}>
       <View style={styles.star}>
         <StarBadge size={96}>
           <Icon name={icon} size={36} tone="accent" />
         </StarBadge>
       </View>
-      <AppText type="title" role="heading" centred>
+      <AppText type="title" role="heading" maxScale={1.6} centred>
         {title}
       </AppText>
       <AppText tone="muted" centred>

@@ -9,7 +9,7 @@ export function FieldError({ message }: { readonly message: string | undefined }
   }, [message]);
   if (!message) return null;
   return (
-    <AppText type="caption" tone="danger" role="alert">
+    <AppText type="caption" tone="danger" role="alert" testID="field-error">
       {message}
     </AppText>
   );

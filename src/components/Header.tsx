@@ -21,6 +21,9 @@ export interface HeaderProps {
   readonly underTitle?: ReactNode;
 }
 
+/** Enlarged, a title of more letters takes a second line from a small phone's content. */
+const LONG_TITLE = 16;
+
 export function Header({ title, goesBack = false, action, underTitle }: HeaderProps): ReactElement {
   const { t } = useLanguage();
   const navigation = useNavigation();
@@ -43,7 +46,12 @@ export function Header({ title, goesBack = false, action, underTitle }: HeaderPr
           </View>
           <View style={layout.fill}>
             {typeof title === 'string' ? (
-              <AppText type="title" role="heading" centred>
+              <AppText
+                type="title"
+                role="heading"
+                maxScale={title.length > LONG_TITLE ? 1 : undefined}
+                centred
+              >
                 {title}
               </AppText>
             ) : (

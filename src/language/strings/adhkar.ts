@@ -13,7 +13,7 @@ export const adhkar = {
     progress: 'الأذكار التي أتممتها',
     count: '{{spoken}}، عُدّ مرة',
     finished: 'تقبّل الله منك',
-    longFraction: '{{done}}\nمن {{total}}',
+    ofTarget: 'من {{total}}',
     below: 'البقية',
     above: 'البداية',
     source: 'المصدر',

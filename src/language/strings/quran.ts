@@ -8,6 +8,7 @@ export const quran = {
   pager: { next: 'التالي', previous: 'السابق' },
   reader: { beforePageNumber: 'الجزء {{juz}}، صفحة ', index: 'الفهرس' },
   index: {
+    title: 'القرآن الكريم',
     segments: { surahs: 'السور', juzs: 'الأجزاء', bookmarks: 'العلامات' },
     revelation: { meccan: 'مكية', medinan: 'مدنية' },
     surahDetails: '{{revelation}}، {{ayahs}}',

@@ -50,8 +50,9 @@ export const wird = {
     outcome: {
       complete: 'يوم مكتمل، تقبّل الله',
       partial: 'يوم جزئي: بقيت {{rest}}',
-      missed: 'يوم فائت: بقيت {{rest}}',
+      missed: 'إن حُفظ فارغًا فهو يوم فائت',
     },
+    manyCategories: '{{number}} من أقسام الأذكار',
     completeAll: 'أتممتُ الورد كله',
     delete: 'حذف سجلّ هذا اليوم',
     deleted: 'حُذف سجلّ {{date}}.',

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { type TextProps, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { StarBadge } from '../../components/StarBadge';
 import { Tappable } from '../../components/Tappable';
 import type { Dhikr } from '../../content/adhkar/types';
 import { countInWords } from '../../language/countInWords';
-import type { Language } from '../../language/language';
 import { useLanguage } from '../../language/LanguageProvider';
-import type { Target } from '../../rules/counter';
 import { clamp } from '../../rules/ranges';
 import { selectCount } from '../../state/adhkar';
 import { useAppSelector } from '../../state/hooks';
@@ -21,49 +19,55 @@ interface Props {
   readonly testID: string | undefined;
 }
 
+type LineProps = TextProps & { readonly letters?: number };
+
 const SHARE_OF_SCREEN = 0.16;
 const SIZES = { min: 84, max: 136 };
 
 /** From here on, the count and its target need a line each. */
 const LONG_TARGET = 1000;
 
-function writtenCount({ t, format }: Language, done: number, total: Target): string {
-  if (total === null) return format.number(done);
-  return total < LONG_TARGET ? format.fraction(done, total) : t('adhkar.cards.longFraction', { done, total });
-}
-
-/** The largest type in which the text stays inside the star. */
-function fittingSize(starSize: number, text: string): number {
-  const lengths = text.split('\n').map((line) => line.length);
-  return (starSize * (lengths.length > 1 ? 1.1 : 1.4)) / Math.max(...lengths, 6);
+/** The scale of the largest type in which a line of this many letters stays inside the star. */
+function fittingScale(starSize: number, letters: number): number {
+  return (starSize * 1.4) / Math.max(letters, 6) / typeStyles.display.size;
 }
 
 export function CountStar({ dhikr, onPress, testID }: Props): ReactElement {
   const language = useLanguage();
+  const { t, format } = language;
   const done = useAppSelector((state) => selectCount(state, dhikr));
   const size = clamp(Math.round(useWindowDimensions().height * SHARE_OF_SCREEN), SIZES);
   const total = dhikr.targetCount;
-  const written = writtenCount(language, done, total);
   const isAtTarget = done === total;
+  const line = (text: string, { letters = text.length, ...textProps }: LineProps = {}): ReactElement => (
+    <AppText
+      type="display"
+      tone={isAtTarget ? 'onAccent' : 'accent'}
+      scale={fittingScale(size, letters)}
+      maxScale={1}
+      centred
+      {...textProps}
+    >
+      {text}
+    </AppText>
+  );
   return (
     <Tappable
       testID="dhikr-counter"
-      aria-label={language.t('adhkar.cards.count', { spoken: countInWords(language, done, total) })}
+      aria-label={t('adhkar.cards.count', { spoken: countInWords(language, done, total) })}
       aria-live="polite"
       style={{ marginVertical: space.xs }}
       onPress={onPress}
     >
       <StarBadge size={size} filled={isAtTarget}>
-        <AppText
-          type="display"
-          tone={isAtTarget ? 'onAccent' : 'accent'}
-          scale={fittingSize(size, written) / typeStyles.display.size}
-          maxScale={1}
-          testID={testID}
-          centred
-        >
-          {written}
-        </AppText>
+        {total !== null && total >= LONG_TARGET ? (
+          <View testID={testID}>
+            {line(format.number(done))}
+            {line(t('adhkar.cards.ofTarget', { total }), { letters: 10, style: { marginTop: -size / 12 } })}
+          </View>
+        ) : (
+          line(total === null ? format.number(done) : format.fraction(done, total), { testID })
+        )}
       </StarBadge>
     </Tappable>
   );

@@ -24,6 +24,16 @@ test('the status and what remains follow each change', async () => {
   expect(logs()).toEqual([]);
 });
 
+test('many remaining categories are counted, and the last two named', async () => {
+  await openToday({ plan: { dailyPages: 5, categoryIds: ['morning', 'evening', 'sleep', 'waking'] } });
+  await tap('log-category-morning');
+  expect(screen.getByTestId('log-outcome')).toHaveTextContent('يوم جزئي: بقيت ٥ صفحات و٣ من أقسام الأذكار');
+  await type('log-pages', '5');
+  expect(screen.getByTestId('log-outcome')).toHaveTextContent('يوم جزئي: بقيت ٣ من أقسام الأذكار');
+  await tap('log-category-evening');
+  expect(screen.getByTestId('log-outcome')).toHaveTextContent('يوم جزئي: بقيت أذكار النوم وأذكار الاستيقاظ');
+});
+
 test.each(['١٢', '۱۲', ' 1٢\u200f'])('%s is saved as twelve pages', async (typed) => {
   await openToday();
   await type('log-pages', typed);

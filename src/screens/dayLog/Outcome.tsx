@@ -15,23 +15,27 @@ interface Props {
   readonly portion: Portion;
 }
 
+/** More names than this do not fit above the buttons, so they are counted. */
+const MOST_NAMED = 2;
+
 /** The status that saving would give, and what remains. */
 export function Outcome({ effort, portion }: Props): ReactElement {
   const language = useLanguage();
+  const { t, format } = language;
   const status = statusOf(effort, portion);
   const { pages, categoryIds } = remainderOf(effort, portion);
+  const rest =
+    categoryIds.length > MOST_NAMED
+      ? format.list([
+          ...(pages > 0 ? [format.count('pages', pages)] : []),
+          t('wird.log.manyCategories', { number: categoryIds.length }),
+        ])
+      : pagesAndCategories(language, pages, categoryIds);
   return (
     <Row centred>
       <StatusMark status={status} />
-      <AppText
-        type="caption"
-        maxScale={1.3}
-        numberOfLines={2}
-        aria-live="polite"
-        testID="log-outcome"
-        style={layout.shrink}
-      >
-        {language.t(`wird.log.outcome.${status}`, { rest: pagesAndCategories(language, pages, categoryIds) })}
+      <AppText type="caption" maxScale={1.3} aria-live="polite" testID="log-outcome" style={layout.shrink}>
+        {t(`wird.log.outcome.${status}`, { rest })}
       </AppText>
     </Row>
   );

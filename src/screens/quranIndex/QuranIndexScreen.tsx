@@ -17,7 +17,7 @@ export function QuranIndexScreen(): ReactElement {
   const List = lists[segment];
   return (
     <Screen
-      title={t('common.tabs.Quran')}
+      title={t('quran.index.title')}
       underTitle={
         <FolderTabs
           segments={Object.keys(lists) as Segment[]}

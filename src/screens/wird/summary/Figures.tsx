@@ -42,11 +42,11 @@ export function Figures(): ReactElement {
       <View style={styles.figures}>
         <SurfaceContext value="card">
           <Tappable style={styles.starTile} {...control('current-streak')}>
-            <StarBadge size={84}>
+            <StarBadge size={78}>
               <AppText
                 type="figure"
                 tone="accent"
-                scale={1.3 * scaleToFit(current.value, 3)}
+                scale={1.3 * scaleToFit(current.value, 2.6)}
                 maxScale={1}
                 testID="stat-current-streak"
               >
@@ -113,7 +113,7 @@ const useStyles = themedStyles((surface, palette) => ({
     borderRadius: radius.card,
     backgroundColor: palette.card.background,
   },
-  tiles: { flex: 2.15, gap: space.s },
+  tiles: { flex: 2, gap: space.s },
   tileRow: { flexGrow: 1, alignItems: 'stretch' },
   tile: { flex: 1, padding: 2, borderRadius: radius.card, backgroundColor: surface.track },
 }));
