@@ -10,11 +10,10 @@ import {
   expectStored,
   openAdhkar,
   openAt,
-  press,
-  shown,
   tapCard,
   TODAY,
 } from './adhkarSteps';
+import { shown, tap } from './controls';
 
 const MORNING = builtInAdhkar('morning');
 const SLEEP = builtInAdhkar('sleep');
@@ -23,7 +22,7 @@ const THRICE = MORNING.findIndex(({ targetCount }) => targetCount === 3);
 test('the morning adhkar are counted to the end from Home, and stay counted', async ({ page }) => {
   test.slow();
   await openAdhkar(page);
-  await press(page, 'tab-home', 'home-adhkar');
+  await tap(page, 'tab-home', 'home-adhkar');
   for (const [index, { targetCount, passages }] of MORNING.entries()) {
     await expectCard(page, index + 1);
     await expect(shown(page, 'dhikr-text')).toHaveText(passages.map(({ text }) => text).join(''));
@@ -34,7 +33,7 @@ test('the morning adhkar are counted to the end from Home, and stay counted', as
   await expectStored(page, 'notes', 'morning');
   await expectStored(page, 'progress', `"${MORNING.at(-1).id}":[${MORNING.at(-1).targetCount}]`);
   await page.reload();
-  await press(page, 'tab-adhkar');
+  await tap(page, 'tab-adhkar');
   await expectListed(page, 'morning', `${MORNING.length}/${MORNING.length}`);
 });
 
@@ -45,17 +44,17 @@ test('acceptance 5: four fast taps on a card of 3 advance once; it then stays at
   await tapCard(page, 4);
   await expectCard(page, THRICE + 2);
   await expectCount(page, '0/3');
-  await press(page, 'back');
+  await tap(page, 'back');
   await expectListed(page, 'morning', `${THRICE + 1}/${MORNING.length}`);
 
-  await press(page, 'category-morning');
+  await tap(page, 'category-morning');
   await swipe(shown(page, 'cards-pager'), 'previous');
   await expectCard(page, THRICE + 1);
   await tapCard(page, 2);
   await expectCount(page, '3/3');
-  await press(page, 'dhikr-undo');
+  await tap(page, 'dhikr-undo');
   await expectCount(page, '2/3');
-  await press(page, 'back');
+  await tap(page, 'back');
   await expectListed(page, 'morning', `${THRICE}/${MORNING.length}`);
 });
 
@@ -70,7 +69,7 @@ test('acceptance 6: two taps 80 ms apart count 2, and two undos disable undo', a
   await page.waitForTimeout(80);
   await tapAt(page, star);
   await expectCount(page, '2/33');
-  await press(page, 'dhikr-undo', 'dhikr-undo');
+  await tap(page, 'dhikr-undo', 'dhikr-undo');
   await expectCount(page, '0/33');
   await expect(shown(page, 'dhikr-undo')).toBeDisabled();
 });
@@ -89,24 +88,24 @@ test('neither a swipe nor scrolling a long text counts', async ({ page }) => {
 test('acceptance 3: reading al-Mulk leaves the main position', async ({ page }) => {
   const mulk = SLEEP.findIndex(({ id }) => id === MULK_DHIKR_ID);
   await openAt(page, 'sleep', mulk, { positions: [{ context: 'main', page: 50 }] });
-  await press(page, 'mulk-open');
+  await tap(page, 'mulk-open');
   await expect(shown(page, 'reader-page-number')).toHaveText('562');
   await swipe(shown(page, 'reader-pager'), 'next');
   await expect(shown(page, 'reader-page-number')).toHaveText('563');
-  await press(page, 'back');
+  await tap(page, 'back');
   await expectCard(page, mulk + 1);
   await expect(shown(page, 'dhikr-card')).toBeInViewport({ ratio: 0.99 });
-  await press(page, 'mulk-read');
+  await tap(page, 'mulk-read');
   await expectCard(page, mulk + 2);
-  await press(page, 'back', 'tab-home', 'home-continue');
+  await tap(page, 'back', 'tab-home', 'home-continue');
   await expect(shown(page, 'reader-page-number')).toHaveText('50');
 });
 
 test('acceptance 7: a new open-ended daily dhikr counts to 15 and is at 0 the next day', async ({ page }) => {
   await openAdhkar(page);
-  await press(page, 'category-personal', 'personal-add');
+  await tap(page, 'category-personal', 'personal-add');
   await shown(page, 'editor-text').fill('سبحان الله');
-  await press(page, 'editor-open-ended', 'editor-save', 'dhikr-row');
+  await tap(page, 'editor-open-ended', 'editor-save', 'dhikr-row');
   await tapCard(page, 15);
   await expectCount(page, '15');
   await page.clock.fastForward('24:00:00');
@@ -131,17 +130,17 @@ test('after midnight daily counts start again, a lasting one goes on, and undo s
     }
   };
   await openAdhkar(page, file, `${TODAY}T23:55:00+03:00`);
-  await press(page, 'category-favourites');
+  await tap(page, 'category-favourites');
   await expectCount(page, '2/3');
   await page.clock.setSystemTime('2027-01-23T00:01:00+03:00');
   await onEachCard(() => tapCard(page), ['1/3', '1', '41']);
   await expectStored(page, 'progress', '[41]');
 
   await page.reload();
-  await press(page, 'tab-adhkar', 'category-favourites');
+  await tap(page, 'tab-adhkar', 'category-favourites');
   await onEachCard(
     async (index) => {
-      await press(page, 'dhikr-undo');
+      await tap(page, 'dhikr-undo');
       await expect(shown(page, 'dhikr-undo')).toBeEnabled({ enabled: index === 2 });
     },
     ['0/3', '0', '40'],
@@ -151,12 +150,12 @@ test('after midnight daily counts start again, a lasting one goes on, and undo s
 test('a favourite and its count stay with their text when a dhikr comes before it', async ({ page }) => {
   const personal = [{ text: 'الحمد لله' }, { text: 'سبحان الله', categoryId: 'waking' }];
   await openAdhkar(page, { personal });
-  await press(page, 'category-personal');
+  await tap(page, 'category-personal');
   await shown(page, 'dhikr-row').nth(1).tap();
   await tapCard(page, 4);
-  await press(page, 'dhikr-favourite', 'back', 'dhikr-edit', 'editor-category-waking', 'editor-save');
+  await tap(page, 'dhikr-favourite', 'back', 'dhikr-edit', 'editor-category-waking', 'editor-save');
   await expect(shown(page, 'dhikr-row').first()).toContainText('الاستيقاظ');
-  await press(page, 'back', 'category-favourites');
+  await tap(page, 'back', 'category-favourites');
   await expect(shown(page, 'dhikr-text')).toHaveText('سبحان الله');
   await expectCount(page, '4');
 });
@@ -165,7 +164,7 @@ test('five years of a thousand taps a day load, and counting goes on', async ({ 
   const { file, lastingCount } = fiveCountedYears(TODAY);
   await openAdhkar(page, file);
   await expectListed(page, 'morning', `${MORNING.length}/${MORNING.length}`);
-  await press(page, 'category-personal', 'dhikr-row');
+  await tap(page, 'category-personal', 'dhikr-row');
   await tapCard(page);
   await expectCount(page, String(lastingCount + 1));
 });

@@ -1,15 +1,13 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { builtInAdhkar } from '../src/content/adhkar/catalogue';
 import { BUILT_IN_CATEGORY_IDS } from '../src/content/categories';
-import { expectCard, openAdhkar, press, shown } from './adhkarSteps';
+import { expectCard, openAdhkar } from './adhkarSteps';
+import { shown, tap } from './controls';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
 const CARDS = BUILT_IN_CATEGORY_IDS.flatMap(builtInAdhkar).filter(({ passages }) => passages.length > 0);
-
-const COVERED_HOME = '[aria-hidden="true"]:has([data-testid="home"])';
 
 /** Runs in the page: the words that are split over two lines, or whose ink leaves the scrolling area. */
 function clippedWords(scroller) {
@@ -49,7 +47,7 @@ for (const [fontScale, systemSize] of [
     test.slow();
     await openAdhkar(page, { favourites: CARDS.map(({ id }) => id), appSettings: { fontScale } });
     await page.addStyleTag({ content: `html { font-size: ${systemSize} }` });
-    await press(page, 'category-favourites');
+    await tap(page, 'category-favourites');
     for (const [index, { id, passages }] of CARDS.entries()) {
       await expectCard(page, index + 1);
       expect(await shown(page, 'dhikr-text').textContent()).toBe(passages.map(({ text }) => text).join(''));
@@ -61,9 +59,9 @@ for (const [fontScale, systemSize] of [
 
 test('a card keeps every letter through all the text sizes', async ({ page }) => {
   await openAdhkar(page, { appSettings: { fontScale: 0.8 } });
-  await press(page, 'category-morning');
+  await tap(page, 'category-morning');
   for (let step = 0; step < 12; step++) {
-    await press(page, 'text-larger');
+    await tap(page, 'text-larger');
     expect(await shown(page, 'dhikr-scroll').evaluate(clippedWords)).toEqual([]);
   }
   await expect(shown(page, 'text-larger')).toBeDisabled();
@@ -71,34 +69,11 @@ test('a card keeps every letter through all the text sizes', async ({ page }) =>
 
 test("the editor's field and save button stay in the room that a keyboard leaves", async ({ page }) => {
   await openAdhkar(page);
-  await press(page, 'category-personal', 'personal-add');
+  await tap(page, 'category-personal', 'personal-add');
   await page.setViewportSize({ width: 320, height: 320 });
   for (const field of ['editor-text', 'editor-source', 'editor-target']) {
-    await press(page, field);
+    await tap(page, field);
     await expect(shown(page, field)).toBeInViewport({ ratio: 0.9 });
     await expect(shown(page, 'editor-save')).toBeInViewport({ ratio: 1 });
   }
 });
-
-for (const theme of ['light', 'dark']) {
-  test(`the adhkar screens pass an accessibility scan in the ${theme} theme`, async ({ page }) => {
-    await openAdhkar(page, { personal: [{}], favourites: ['sleep/al-mulk'], appSettings: { theme } });
-    const visits = [
-      [],
-      ['category-morning', 'dhikr-source'],
-      ['back', 'category-favourites'],
-      ['back', 'category-daily'],
-      ['back', 'category-personal'],
-      ['dhikr-edit'],
-    ];
-    for (const steps of visits) {
-      await press(page, ...steps);
-      // A control is faded for a moment after it is pressed.
-      await expect(async () => {
-        const { violations } = await new AxeBuilder({ page }).exclude(COVERED_HOME).analyze();
-        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
-      }).toPass({ timeout: 20_000 });
-    }
-  });
-}

@@ -5,22 +5,15 @@ import { storageKey } from '../src/state/storage/format';
 import { openApp } from '../tools/browser/openApp';
 import { pointIn, tapAt } from '../tools/browser/touch';
 import { seed } from '../tools/seed/seedFile';
+import { shown, tap } from './controls';
 
 export const TODAY = '2027-01-22';
-
-/** Leaves out covered screens and the cards on either side. */
-export const shown = (page: Page, testID: string) =>
-  page.locator(`[data-testid="${testID}"]:visible:not([inert] *):not([aria-hidden="true"] *)`);
-
-export async function press(page: Page, ...testIDs: string[]) {
-  for (const testID of testIDs) await shown(page, testID).first().tap();
-}
 
 /** Starts the app with Western numerals, on the list of categories. */
 export async function openAdhkar(page: Page, file = {}, now?: string) {
   const stored = seed({ ...file, appSettings: { numerals: 'western', ...file.appSettings } });
   await openApp(page, { stored, now });
-  await press(page, 'tab-adhkar');
+  await tap(page, 'tab-adhkar');
 }
 
 /** Opens a category with the cards before this one finished. */
@@ -28,7 +21,7 @@ export async function openAt(page: Page, categoryId, index: number, file = {}) {
   const before = builtInAdhkar(categoryId).slice(0, index);
   const daily = { [TODAY]: Object.fromEntries(before.map(({ id, targetCount }) => [id, [targetCount]])) };
   await openAdhkar(page, { progress: { daily }, ...file });
-  await press(page, `category-${categoryId}`);
+  await tap(page, `category-${categoryId}`);
   await expectCard(page, index + 1);
 }
 

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
-/** Screens under the top one stay in the page, so only what is visible is looked for. */
-export const shown = (page: Page, testID: string) => page.getByTestId(testID).filter({ visible: true });
+/** Leaves out covered screens and the pages on either side, which stay in the document. */
+export const shown = (page: Page, testID: string) =>
+  page.locator(`[data-testid="${testID}"]:visible:not([inert] *):not([aria-hidden="true"] *)`);
 
 export async function tap(page: Page, ...testIDs: string[]) {
-  for (const testID of testIDs) await shown(page, testID).tap();
+  for (const testID of testIDs) await shown(page, testID).first().tap();
 }
 
 /** Starts the app again, at a later time if one is given. */

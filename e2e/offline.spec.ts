@@ -3,19 +3,13 @@ import { expect, test } from '@playwright/test';
 import { withPlan } from '../test/wird';
 import { openApp } from '../tools/browser/openApp';
 import { shown, tap } from './controls';
+import { watchForFaults } from './tour/faults';
 
 test('acceptance 12: Quran, adhkar, wird and prayer work with nothing but the app’s own files', async ({
   page,
   baseURL,
 }) => {
-  const refused = [];
-  await page.route(
-    (url) => url.origin !== baseURL,
-    (route) => {
-      refused.push(route.request().url());
-      return route.abort();
-    },
-  );
+  const faults = await watchForFaults(page, baseURL);
   await openApp(page, {
     stored: withPlan({ prayerSettings: { lat: 24.71, lng: 46.68, method: 'UmmAlQura' } }),
   });
@@ -27,5 +21,5 @@ test('acceptance 12: Quran, adhkar, wird and prayer work with nothing but the ap
   await expect(shown(page, 'stat-current-streak')).toHaveText('١');
   await tap(page, 'tab-prayer');
   await expect(shown(page, 'prayer-time-dhuhr')).toContainText('١٢:');
-  expect(refused).toEqual([]);
+  expect(faults).toEqual([]);
 });

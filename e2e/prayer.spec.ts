@@ -1,9 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { CAIRO, MAKKAH } from '../test/places';
 import { openApp } from '../tools/browser/openApp';
 import { seed } from '../tools/seed/seedFile';
+import { watchForFaults } from './tour/faults';
 
 test('acceptance 11: with location denied, manual entry refuses latitude 95 and takes a right one', async ({
   page,
@@ -30,12 +30,7 @@ test("the browser's position gives times and a bearing, with no request beyond t
   context,
   baseURL,
 }) => {
-  const outside: string[] = [];
-  page.on(
-    'request',
-    (request) =>
-      /^http/.test(request.url()) && !request.url().startsWith(baseURL) && outside.push(request.url()),
-  );
+  const faults = await watchForFaults(page, baseURL);
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: CAIRO.lat, longitude: CAIRO.lng });
   await openApp(page);
@@ -45,7 +40,7 @@ test("the browser's position gives times and a bearing, with no request beyond t
   await page.getByTestId('open-qibla').tap();
   await expect(page.getByTestId('qibla-bearing')).toHaveText('١٣٦°');
   await expect(page.getByText('لا تصل قراءة من بوصلة')).toBeVisible();
-  expect(outside).toEqual([]);
+  expect(faults).toEqual([]);
 });
 
 test('the settings say that alerts need the phone, and a picked city is kept', async ({ page }) => {
@@ -65,25 +60,3 @@ test('the settings say that alerts need the phone, and a picked city is kept', a
     .poll(() => page.evaluate(() => localStorage.getItem('dhikr-reader:prayerSettings')))
     .toContain('جدة');
 });
-
-for (const theme of ['light', 'dark']) {
-  test(`the prayer screens pass an accessibility scan in the ${theme} theme`, async ({ page }) => {
-    await openApp(page, { stored: seed({ prayerSettings: CAIRO, appSettings: { theme } }) });
-    for (const step of [
-      'tab-prayer',
-      'open-qibla',
-      'back',
-      'open-prayer-settings',
-      'open-place',
-      'place-cities',
-    ]) {
-      await page.getByTestId(step).filter({ visible: true }).last().tap();
-      const faults = async () =>
-        (await new AxeBuilder({ page }).analyze()).violations
-          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-          .map(({ id, nodes }) => `${step}: ${id} ${nodes[0].html}`);
-      // A screen that is still fading in has too little contrast.
-      await expect.poll(faults).toEqual([]);
-    }
-  });
-}
