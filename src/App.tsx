@@ -1,28 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
 import { type ReactElement, useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { iconFontFile } from './components/Icon';
-import { layout } from './components/layout';
-import { ToastHost } from './components/toast';
 import { onForegroundChange } from './device/appActivity';
 import { onEachMinute } from './device/clock';
 import { RootNavigator } from './navigation/RootNavigator';
-import { AlertKeeper } from './shell/AlertKeeper';
+import { AfterFirstScreen } from './shell/AfterFirstScreen';
 import { Appearance } from './shell/Appearance';
 import { CrashRecovery } from './shell/CrashRecovery';
-import { StorageGate } from './shell/StorageGate';
-import { StorageNotice } from './shell/StorageNotice';
+import { StartGate } from './shell/StartGate';
 import { openStore } from './state/store';
 import { syncToday } from './state/today';
 import { fontFiles } from './theme/fonts';
 
 export function App(): ReactElement {
+  // The fonts are asked for first, so that they load while the store is being built.
+  const [fontLoading] = useState(() => loadAsync(fontFiles));
   const [store] = useState(() => openStore(AsyncStorage));
-  const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFontFile });
 
   useEffect(() => onEachMinute(() => store.dispatch(syncToday())), [store]);
   // The system may end an app in the background at any moment.
@@ -30,20 +26,16 @@ export function App(): ReactElement {
 
   return (
     <Provider store={store}>
-      <GestureHandlerRootView style={layout.fill}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StorageGate ready={fontsLoaded || fontError !== null}>
-            <Appearance>
-              <CrashRecovery>
-                <RootNavigator />
-              </CrashRecovery>
-              <ToastHost />
-              <StorageNotice />
-              <AlertKeeper />
-            </Appearance>
-          </StorageGate>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StartGate fontLoading={fontLoading}>
+          <Appearance>
+            <CrashRecovery>
+              <RootNavigator />
+            </CrashRecovery>
+            <AfterFirstScreen />
+          </Appearance>
+        </StartGate>
+      </SafeAreaProvider>
     </Provider>
   );
 }

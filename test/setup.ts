@@ -19,7 +19,7 @@ jest.mock(
 );
 jest.mock('../src/device/alerts', () => jest.requireActual('./MemoryAlertScheduler'));
 jest.mock('expo-location', () => jest.requireActual('./scriptedLocation'));
-jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-font', () => ({ loadAsync: async () => undefined }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const list = () => ({ x: 0, y: 0, width: 390, height: 700 });
   return {

@@ -1,10 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
+import { fonts } from '../theme/fonts';
 import { useSurface } from '../theme/theme';
 import type { Tone } from './AppText';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 /** Ionicons are drawn for left-to-right, so their names are the reverse of their meaning here. */
 export const arrows = {
@@ -12,8 +14,6 @@ export const arrows = {
   previous: 'chevron-forward',
   next: 'chevron-back',
 } as const satisfies Record<string, IconName>;
-
-export const iconFontFile = Ionicons.font;
 
 interface Props {
   readonly name: IconName;
@@ -23,5 +23,15 @@ interface Props {
 
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, size = 24, tone = 'ink' }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={useSurface()[tone]} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, { fontSize: size, color: useSurface()[tone] }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ icon: { fontFamily: fonts.icons, userSelect: 'none' } });

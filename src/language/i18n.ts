@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, and without them i18next picks wrong Arabic plurals.
-import 'intl-pluralrules';
+import './pluralRules';
 
 import { createInstance, type FormatterModule } from 'i18next';
 

@@ -23,7 +23,10 @@ import { useBrowserBack } from './useBrowserBack';
 
 const Stack = createStackNavigator<StackRoutes>();
 
-/** The stack over the tabs. Imports are inlined, so `getComponent` evaluates a screen on first use. */
+/**
+ * The stack over the tabs. Imports are inlined, so `getComponent` evaluates a screen on first use.
+ * The stack brings the root view that gestures need on phones.
+ */
 export function RootNavigator(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigationContainerRef<StackRoutes>();

@@ -33,6 +33,7 @@ test('a key that cannot be read holds the app back only briefly, and is named un
   await relaunch();
   expect(screen.queryByTestId('tab-home')).toBeNull();
   await wait(4000);
+  await wait();
   expect(screen.getByTestId('storage-notice')).toHaveTextContent(/تعذّرت قراءة سجلات الورد/);
   storage.beforeRead = () => undefined;
   await wait(5000);

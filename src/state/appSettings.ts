@@ -9,14 +9,16 @@ import type { StoredSlice } from './storage/persistSlice';
 export const FONT_SCALES: NumberRange = { min: 0.8, max: 2 };
 export const THEMES = ['light', 'dark', 'system'] as const;
 
-const schema = z.object({
-  /** The size of the text on the cards. */
-  fontScale: z.number().min(FONT_SCALES.min).max(FONT_SCALES.max),
-  theme: z.enum(THEMES),
-  numerals: z.enum(NUMERALS),
-  /** The day on which the missed-log banner was last dismissed. */
-  lastPromptDismissed: daySchema.nullable(),
-});
+const schema = z.lazy(() =>
+  z.object({
+    /** The size of the text on the cards. */
+    fontScale: z.number().min(FONT_SCALES.min).max(FONT_SCALES.max),
+    theme: z.enum(THEMES),
+    numerals: z.enum(NUMERALS),
+    /** The day on which the missed-log banner was last dismissed. */
+    lastPromptDismissed: daySchema.nullable(),
+  }),
+);
 
 export type AppSettings = z.infer<typeof schema>;
 

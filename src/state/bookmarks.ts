@@ -8,18 +8,20 @@ import { instantSchema, wholeNumberSchema } from './storage/fieldSchemas';
 import type { StoredSlice } from './storage/persistSlice';
 import type { RootState } from './store';
 
-const schema = z.object({
-  /** One a page, in page order. */
-  items: z
-    .object({
-      id: z.string().min(1),
-      page: wholeNumberSchema(CONTEXT_PAGES.main),
-      label: z.string().refine((label) => textLength(label) <= LONGEST_LABEL),
-      createdAt: instantSchema,
-    })
-    .array()
-    .transform(onePerPage),
-});
+const schema = z.lazy(() =>
+  z.object({
+    /** One a page, in page order. */
+    items: z
+      .object({
+        id: z.string().min(1),
+        page: wholeNumberSchema(CONTEXT_PAGES.main),
+        label: z.string().refine((label) => textLength(label) <= LONGEST_LABEL),
+        createdAt: instantSchema,
+      })
+      .array()
+      .transform(onePerPage),
+  }),
+);
 
 type Bookmarks = z.infer<typeof schema>;
 

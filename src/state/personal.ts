@@ -25,20 +25,22 @@ const textSchema = (longest: number): z.ZodType<string> =>
     .min(1)
     .refine((text) => text.length <= longest || textLength(text) <= longest);
 
-const schema = z.object({
-  /** In the order they were added. */
-  adhkar: z
-    .object({
-      id: z.string().min(1),
-      categoryId: z.enum(PERSONAL_CATEGORY_IDS),
-      text: textSchema(LONGEST_TEXT),
-      source: textSchema(LONGEST_SOURCE).nullable(),
-      targetCount: wholeNumberSchema(TARGETS).nullable(),
-      dailyReset: z.boolean(),
-      createdAt: instantSchema,
-    })
-    .array(),
-});
+const schema = z.lazy(() =>
+  z.object({
+    /** In the order they were added. */
+    adhkar: z
+      .object({
+        id: z.string().min(1),
+        categoryId: z.enum(PERSONAL_CATEGORY_IDS),
+        text: textSchema(LONGEST_TEXT),
+        source: textSchema(LONGEST_SOURCE).nullable(),
+        targetCount: wholeNumberSchema(TARGETS).nullable(),
+        dailyReset: z.boolean(),
+        createdAt: instantSchema,
+      })
+      .array(),
+  }),
+);
 
 type PersonalState = z.infer<typeof schema>;
 

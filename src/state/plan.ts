@@ -10,24 +10,26 @@ import { daySchema, instantSchema, wholeNumberSchema } from './storage/fieldSche
 import type { StoredSlice } from './storage/persistSlice';
 import type { RootState } from './store';
 
-const schema = z.object({
-  /** Every plan, in the order they were saved. */
-  plans: z
-    .object({
-      dailyPages: wholeNumberSchema(DAILY_PAGES),
-      categoryIds: z.enum(CATEGORY_IDS).array().readonly(),
-      effectiveFrom: daySchema,
-      updatedAt: instantSchema,
-    })
-    .array(),
-  khatmaMarks: z
-    .object({
-      day: daySchema,
-      page: wholeNumberSchema(KHATMA_PAGES),
-      includedPages: wholeNumberSchema(LOGGED_PAGES),
-    })
-    .array(),
-});
+const schema = z.lazy(() =>
+  z.object({
+    /** Every plan, in the order they were saved. */
+    plans: z
+      .object({
+        dailyPages: wholeNumberSchema(DAILY_PAGES),
+        categoryIds: z.enum(CATEGORY_IDS).array().readonly(),
+        effectiveFrom: daySchema,
+        updatedAt: instantSchema,
+      })
+      .array(),
+    khatmaMarks: z
+      .object({
+        day: daySchema,
+        page: wholeNumberSchema(KHATMA_PAGES),
+        includedPages: wholeNumberSchema(LOGGED_PAGES),
+      })
+      .array(),
+  }),
+);
 
 type PlanState = z.infer<typeof schema>;
 

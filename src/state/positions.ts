@@ -16,14 +16,16 @@ const LEFT_PAGES_KEPT = 3;
 
 const mainPageSchema = wholeNumberSchema(CONTEXT_PAGES.main);
 
-const schema = z.object({
-  main: z.object({ page: mainPageSchema, updatedAt: instantSchema }).nullable(),
-  mulk: z.object({ page: wholeNumberSchema(CONTEXT_PAGES.mulk), updatedAt: instantSchema }).nullable(),
-  /** Where the reader was before recent jumps, latest first. */
-  leftPages: mainPageSchema.array(),
-  /** The main page was picked from a list and not yet turned, so leaving it loses no place. */
-  onlyVisiting: z.boolean(),
-});
+const schema = z.lazy(() =>
+  z.object({
+    main: z.object({ page: mainPageSchema, updatedAt: instantSchema }).nullable(),
+    mulk: z.object({ page: wholeNumberSchema(CONTEXT_PAGES.mulk), updatedAt: instantSchema }).nullable(),
+    /** Where the reader was before recent jumps, latest first. */
+    leftPages: mainPageSchema.array(),
+    /** The main page was picked from a list and not yet turned, so leaving it loses no place. */
+    onlyVisiting: z.boolean(),
+  }),
+);
 
 export type Positions = z.infer<typeof schema>;
 

@@ -25,14 +25,16 @@ const placeSchema = z.object({
 });
 const mode = z.enum(ALERT_MODES);
 
-const schema = z.object({
-  place: placeSchema.nullable(),
-  method: z.enum(METHODS),
-  /** Until the user picks a method, each new place brings the suggested one. */
-  methodPicked: z.boolean(),
-  asrSchool: z.enum(ASR_SCHOOLS),
-  alerts: z.object({ fajr: mode, dhuhr: mode, asr: mode, maghrib: mode, isha: mode }),
-});
+const schema = z.lazy(() =>
+  z.object({
+    place: placeSchema.nullable(),
+    method: z.enum(METHODS),
+    /** Until the user picks a method, each new place brings the suggested one. */
+    methodPicked: z.boolean(),
+    asrSchool: z.enum(ASR_SCHOOLS),
+    alerts: z.object({ fajr: mode, dhuhr: mode, asr: mode, maghrib: mode, isha: mode }),
+  }),
+);
 
 export type Place = z.infer<typeof placeSchema>;
 type PrayerSettings = z.infer<typeof schema>;

@@ -32,7 +32,7 @@ export function versesText(range: VerseRange): string {
 
 async function writeCitedVerses(): Promise<void> {
   const ranges = Object.values(ENTRIES)
-    .flat()
+    .flatMap((entries) => entries())
     .flatMap(({ parts }) => parts.filter((part) => typeof part !== 'string'));
   const texts = Object.fromEntries(ranges.map((range) => [rangeKey(range), versesText(range)]));
   writeFileSync(path.join(GENERATED, OUTPUT), JSON.stringify(texts, null, 2));

@@ -36,7 +36,7 @@ function toDhikr(categoryId: BuiltInCategoryId, entry: Entry): Dhikr {
 /** Built on first use. Every later call returns the same array. */
 export function builtInAdhkar(categoryId: BuiltInCategoryId): readonly Dhikr[] {
   const adhkar =
-    builtCategories.get(categoryId) ?? ENTRIES[categoryId].map((entry) => toDhikr(categoryId, entry));
+    builtCategories.get(categoryId) ?? ENTRIES[categoryId]().map((entry) => toDhikr(categoryId, entry));
   builtCategories.set(categoryId, adhkar);
   return adhkar;
 }

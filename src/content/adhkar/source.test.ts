@@ -37,7 +37,7 @@ test.each([
 
 test('records gradings only for hadiths that are cited, as only those are verified', () => {
   const cited = Object.values(ENTRIES)
-    .flat()
+    .flatMap((entries) => entries())
     .flatMap(({ citations }) => citations);
   expect(Object.keys(GRADINGS).filter((hadith) => !cited.includes(hadith))).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 /** How one slice is kept under its key. */
 export interface StoredFormat<State extends object> {
   readonly version: number;
-  /** Checks the stored fields and turns them into the state. */
+  /** Checks the stored fields and turns them into the state. A large one is lazy, and so freed after use. */
   readonly schema: z.ZodType<State, z.ZodTypeDef, unknown>;
   readonly defaults: State;
   /** The reverse of the schema, where the stored shape is not the shape in memory. */

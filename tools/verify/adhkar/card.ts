@@ -27,7 +27,7 @@ function wholeAyahs({ parts: [first, ...others] }: Entry): string | null {
 export function catalogueCards(): Card[] {
   return BUILT_IN_CATEGORY_IDS.flatMap((categoryId) =>
     builtInAdhkar(categoryId).map(({ id, targetCount, passages }, position) => {
-      const entry = ENTRIES[categoryId][position] as Entry;
+      const entry = ENTRIES[categoryId]()[position] as Entry;
       const range = id === MULK_DHIKR_ID ? WHOLE_OF_AL_MULK : wholeAyahs(entry);
       const words = range ? [] : passages.flatMap(({ kind, text }) => toWords(text, kind === 'verses'));
       return { id, categoryId, count: targetCount, range, words, hadiths: entry.citations.filter(isHadith) };

@@ -8,13 +8,14 @@ import { RUQYAH } from './ruqyah';
 import { SLEEP } from './sleep';
 import { WAKING } from './waking';
 
-export const ENTRIES: Record<BuiltInCategoryId, readonly Entry[]> = {
-  morning: MORNING,
-  evening: EVENING,
-  'after-prayer': AFTER_PRAYER,
-  sleep: SLEEP,
-  waking: WAKING,
-  daily: DAILY,
-  multiplied: MULTIPLIED,
-  ruqyah: RUQYAH,
+/** Imports are inlined, so a category's texts are evaluated only when it is asked for. */
+export const ENTRIES: Record<BuiltInCategoryId, () => readonly Entry[]> = {
+  morning: () => MORNING,
+  evening: () => EVENING,
+  'after-prayer': () => AFTER_PRAYER,
+  sleep: () => SLEEP,
+  waking: () => WAKING,
+  daily: () => DAILY,
+  multiplied: () => MULTIPLIED,
+  ruqyah: () => RUQYAH,
 };

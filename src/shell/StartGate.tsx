@@ -9,16 +9,19 @@ const PATIENCE_MS = 4000;
 void preventAutoHideAsync();
 
 interface Props {
-  /** Whether everything other than storage has loaded. */
-  readonly ready: boolean;
+  readonly fontLoading: Promise<void>;
   readonly children: ReactNode;
 }
 
-/** Keeps the splash screen up until the stored data has been read. */
-export function StorageGate({ ready, children }: Props): ReactNode {
+/** Keeps the splash screen up until the fonts and the stored data have been read. */
+export function StartGate({ fontLoading, children }: Props): ReactNode {
   const allRead = useAppSelector((state) => state.storageHealth.unread.length === 0);
   const [waitedEnough, setWaitedEnough] = useState(false);
-  const open = ready && (allRead || waitedEnough);
+  const [fontsSettled, setFontsSettled] = useState(false);
+  const open = fontsSettled && (allRead || waitedEnough);
+
+  // If a font fails, the app opens in the system's.
+  useEffect(() => void Promise.allSettled([fontLoading]).then(() => setFontsSettled(true)), [fontLoading]);
 
   useEffect(() => {
     if (allRead) return undefined;

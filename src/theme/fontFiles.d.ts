@@ -1,0 +1,4 @@
+declare module '*.ttf' {
+  const metroAsset: number;
+  export default metroAsset;
+}
