@@ -60,12 +60,11 @@ export function createFormatter(numerals: Numerals, t: TFunction): Formatter {
     month: (month) => `${format.monthName(month)} ${digits(month.year)}`,
     dayAndMonth: (day, calendar = 'gregorian') => {
       const date = dateIn(calendar, day);
-      return `${digits(date.dayOfMonth)} ${format.monthName({ calendar, ...date })}`;
+      // After a day's number the month is in the genitive.
+      return `${digits(date.dayOfMonth)} ${format.monthName({ calendar, ...date }).replace(/^ذو/, 'ذي')}`;
     },
-    date: (day, calendar = 'gregorian') => {
-      const date = dateIn(calendar, day);
-      return `${digits(date.dayOfMonth)} ${format.month({ calendar, ...date })}`;
-    },
+    date: (day, calendar = 'gregorian') =>
+      `${format.dayAndMonth(day, calendar)} ${digits(dateIn(calendar, day).year)}`,
     bothDates: (day, calendar = 'gregorian') =>
       `${format.date(day, calendar)} (${format.date(day, otherCalendar(calendar))})`,
     namedDay: (day, today) => {

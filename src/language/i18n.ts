@@ -14,7 +14,7 @@ declare module 'i18next' {
 /** The choice of numerals is a choice between two variants of the one language. */
 export const LOCALES: Record<Numerals, string> = { arabic: 'ar', western: 'ar-u-nu-latn' };
 
-export function numeralsOf(locale: string | undefined): Numerals {
+function numeralsOf(locale: string | undefined): Numerals {
   return locale === LOCALES.western ? 'western' : 'arabic';
 }
 

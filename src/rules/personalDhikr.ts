@@ -8,7 +8,7 @@ export const LONGEST_SOURCE = 200;
 export const TARGETS: NumberRange = { min: 1, max: 10_000 };
 export const MOST_PERSONAL_ADHKAR = 1000;
 /** Android cannot read back a stored value of twice this size. */
-export const MOST_PERSONAL_BYTES = 1024 * 1024;
+const MOST_PERSONAL_BYTES = 1024 * 1024;
 
 /** Where a personal dhikr can be placed. It is listed in "personal" wherever that is. */
 export const PERSONAL_CATEGORY_IDS = ['personal', ...BUILT_IN_CATEGORY_IDS] as const;

@@ -22,7 +22,7 @@ export const selectCategoryHabits = createSelector([selectLedger], categoryHabit
 export const selectWeekdayHabits = createSelector([selectLedger], weekdayHabits);
 
 export const selectKhatmas = createSelector([selectLogs, selectKhatmaMarks, selectToday], countKhatmas);
-export const selectKhatmaPage = (state: RootState): number => selectKhatmas(state).page;
+const selectKhatmaPage = (state: RootState): number => selectKhatmas(state).page;
 export const selectForecast = createSelector([selectLedger, selectKhatmaPage], forecastFrom);
 export const selectRamadanGoal = createSelector([selectLedger, selectKhatmaPage], ramadanGoalFrom);
 

@@ -9,7 +9,7 @@ export const todaySlice = createSlice({
   reducers: { dayChanged: (_today, { payload }: PayloadAction<Day>) => payload },
 });
 
-export const { dayChanged } = todaySlice.actions;
+const { dayChanged } = todaySlice.actions;
 
 export const selectToday = (state: RootState): Day => state.today;
 

@@ -10,7 +10,7 @@ export interface ScheduledAlert {
   readonly offsetMin: 0 | 5 | 10;
 }
 
-export const ALERT_DAYS = 7;
+const ALERT_DAYS = 7;
 
 export const ALERT_OFFSETS: Record<AlertMode, readonly ScheduledAlert['offsetMin'][]> = {
   off: [],

@@ -41,7 +41,7 @@ export function yearsIn(calendar: CalendarName, { first, last }: DayRange): numb
   return Array.from({ length: newest - monthOf(calendar, first).year + 1 }, (_, index) => newest - index);
 }
 
-export function periodAround({ unit, calendar }: Scale, day: Day): DayRange {
+function periodAround({ unit, calendar }: Scale, day: Day): DayRange {
   switch (unit) {
     case 'day':
       return { first: day, last: day };

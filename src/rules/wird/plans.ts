@@ -29,7 +29,7 @@ export function samePortion(one: Portion, other: Portion): boolean {
   return one.dailyPages === other.dailyPages && sameCategories(one.categoryIds, other.categoryIds);
 }
 
-export function sameCategories(one: readonly CategoryId[], other: readonly CategoryId[]): boolean {
+function sameCategories(one: readonly CategoryId[], other: readonly CategoryId[]): boolean {
   return one.length === other.length && one.every((id) => other.includes(id));
 }
 

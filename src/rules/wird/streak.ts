@@ -1,17 +1,15 @@
 import { type Day, dayNumber, shiftDay } from '../days';
 import { type DayLog, indexFrom, logOn, type Logs } from './logs';
 
-type Test = (log: DayLog) => boolean;
-
-const isComplete: Test = (log) => log.status === 'complete';
+const isComplete = (log: DayLog): boolean => log.status === 'complete';
 
 /** How many days in a row were complete, counting back from the given day. */
-export function streakEndingOn(logs: Logs, lastDay: Day, counts: Test = isComplete): number {
+function streakEndingOn(logs: Logs, lastDay: Day): number {
   const lastIndex = indexFrom(logs, lastDay);
   const lastNumber = dayNumber(lastDay);
   for (let length = 0; ; length++) {
     const log = logs[lastIndex - length];
-    if (!log || !counts(log) || dayNumber(log.date) !== lastNumber - length) return length;
+    if (!log || !isComplete(log) || dayNumber(log.date) !== lastNumber - length) return length;
   }
 }
 

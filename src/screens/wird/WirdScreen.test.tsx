@@ -185,7 +185,7 @@ describe('Statistics', () => {
     await openWird({ plan, logs: complete('2026-09-01', '2027-01-22') }, { segment });
     says('khatma', '١١٦ من ٦٠٤');
     says('khatma-1', /٣٠ ديسمبر ٢٠٢٦.*في ١٢١ يومًا/);
-    says('khatma-forecast', '٢٣ ذو القعدة ١٤٤٨، الموافق ٣٠ أبريل ٢٠٢٧');
+    says('khatma-forecast', '٢٣ ذي القعدة ١٤٤٨، الموافق ٣٠ أبريل ٢٠٢٧');
     says('khatma-ramadan', '٣١ صفحة');
     await tap('khatma-set-page');
     await type('plan-khatma-page', '٣٠٠');
