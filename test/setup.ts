@@ -3,7 +3,7 @@ import './seedProperties';
 
 import { format } from 'node:util';
 
-import { AppState, I18nManager } from 'react-native';
+import { AppState, I18nManager, PixelRatio } from 'react-native';
 
 import { alertScheduler } from './MemoryAlertScheduler';
 import { sensors } from './scriptedLocation';
@@ -38,6 +38,9 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 
 Object.assign(I18nManager, { isRTL: true, getConstants: () => ({ isRTL: true }) });
+
+// The preset's phone has its text at twice the size.
+PixelRatio.getFontScale = () => 1;
 
 const appStateListeners = new Set();
 Object.assign(AppState, {

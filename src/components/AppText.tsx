@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { TEXT_START } from '../theme/textLayout';
+import { headroom, SYSTEM_SCALES_TEXT, TEXT_START } from '../theme/textLayout';
 import { themedStyles } from '../theme/theme';
-import { textStyleOf, type TypeName, typeStyles } from '../theme/typography';
+import { textStyleOf, type TypeName, type TypeStyle, typeStyles } from '../theme/typography';
 
 export type Tone = 'ink' | 'muted' | 'accent' | 'onAccent' | 'danger';
 
@@ -29,9 +29,10 @@ export function AppText({
   const tones = useTones();
   const base = typeStyles[type];
   const isStandard = scale === 1 && maxScale === base.maxScale;
-  const size = isStandard ? sizes[type] : textStyleOf({ ...base, size: base.size * scale, maxScale });
+  const size = isStandard ? sizes[type] : sizeOf({ ...base, size: base.size * scale, maxScale });
   return (
     <Text
+      allowFontScaling={SYSTEM_SCALES_TEXT}
       maxFontSizeMultiplier={maxScale}
       style={[size, tones[tone], centred ? styles.centred : styles.start, style]}
       {...textProps}
@@ -39,8 +40,12 @@ export function AppText({
   );
 }
 
+function sizeOf(type: TypeStyle): TextStyle {
+  return { ...textStyleOf(type), ...headroom(type.size, type.leading) };
+}
+
 const sizes = StyleSheet.create(
-  Object.fromEntries(Object.entries(typeStyles).map(([name, type]) => [name, textStyleOf(type)])) as Record<
+  Object.fromEntries(Object.entries(typeStyles).map(([name, type]) => [name, sizeOf(type)])) as Record<
     TypeName,
     TextStyle
   >,

@@ -32,5 +32,5 @@ export function DhikrText({ passages }: { readonly passages: readonly Passage[] 
   );
 }
 
-// A line's first and last letters may reach past their own width.
-const styles = StyleSheet.create({ passage: { paddingHorizontal: space.s } });
+// A line's first and last letters may reach past their own width, and its marks past its height, where phones cut them.
+const styles = StyleSheet.create({ passage: { padding: space.s, marginVertical: -space.s } });

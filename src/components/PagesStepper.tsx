@@ -7,6 +7,7 @@ import { numberProblem } from '../language/numberProblem';
 import { numberOrNull } from '../language/parseNumber';
 import { clamp, type NumberRange } from '../rules/ranges';
 import { radius, space } from '../theme/metrics';
+import { SYSTEM_SCALES_TEXT } from '../theme/textLayout';
 import { themedStyles } from '../theme/theme';
 import { textStyleOf, typeStyles } from '../theme/typography';
 import { FieldError } from './FieldError';
@@ -53,6 +54,7 @@ export function PagesStepper<Form extends FieldValues>(props: Props<Form>): Reac
           testID={testID}
           inputMode="numeric"
           selectTextOnFocus
+          allowFontScaling={SYSTEM_SCALES_TEXT}
           maxFontSizeMultiplier={typeStyles.display.maxScale}
           value={value}
           style={[styles.field, error && styles.faulty]}

@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { radius, space, TOUCH_TARGET } from '../theme/metrics';
+import { SYSTEM_SCALES_TEXT } from '../theme/textLayout';
 import { themedStyles, useSurface } from '../theme/theme';
 import { textStyleOf, typeStyles } from '../theme/typography';
 import { AppText } from './AppText';
@@ -22,6 +23,7 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
       </AppText>
       <TextInput
         aria-label={label}
+        allowFontScaling={SYSTEM_SCALES_TEXT}
         maxFontSizeMultiplier={typeStyles.body.maxScale}
         placeholderTextColor={useSurface().muted}
         style={[styles.input, error !== undefined && styles.faulty, style]}

@@ -63,7 +63,10 @@ export function CountStar({ dhikr, onPress, testID }: Props): ReactElement {
         {total !== null && total >= LONG_TARGET ? (
           <View testID={testID}>
             {line(format.number(done))}
-            {line(t('adhkar.cards.ofTarget', { total }), { letters: 10, style: { marginTop: -size / 12 } })}
+            {line(t('adhkar.cards.ofTarget', { total }), {
+              letters: 10,
+              style: { marginTop: -size / 12, paddingTop: 0 },
+            })}
           </View>
         ) : (
           line(total === null ? format.number(done) : format.fraction(done, total), { testID })

@@ -39,4 +39,4 @@ export function ReaderTitle({ page }: { readonly page: number }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ place: { marginTop: -5 } });
+const styles = StyleSheet.create({ place: { marginTop: -5, paddingTop: 0 } });

@@ -79,7 +79,7 @@ const useStyles = themedStyles((surface) => ({
   mark: { flexGrow: 1, margin: GAP, minHeight: TOUCH_TARGET, borderRadius: radius.tile },
   future: { flexGrow: 1, margin: GAP, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   // Amiri's lines leave room for vowel marks, which digits don't have.
-  date: { marginTop: -2, marginBottom: -9 },
+  date: { paddingTop: 0, marginTop: -2, marginBottom: -9 },
   todayRing: {
     position: 'absolute',
     inset: -1,
