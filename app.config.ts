@@ -40,7 +40,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['./plugins/withOnlyNeededPermissions', { isRelease }],
-    './plugins/withRecordsKeptOnFaults',
+    './plugins/withIosLibrariesFromSource',
     ['expo-localization', rightToLeft],
     [
       'expo-splash-screen',

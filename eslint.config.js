@@ -42,6 +42,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': ['error', { paths: heavyBarrels }],
       'no-restricted-globals': ['error', ...network, ...browserOnly],
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
     },
   },
   { files: ['src/**/*.web.{ts,tsx}'], rules: { 'no-restricted-globals': ['error', ...network] } },
