@@ -94,6 +94,9 @@ export const ROUTES: Record<string, Route> = {
           ]),
         ],
       ),
+      view('Home with the day complete', ['home-log-today', 'log-complete-all'], 'home-wird'),
+      view('first statistics', ['tab-wird', 'segment-statistics'], 'year-caption'),
+      view('first history', ['segment-history'], 'history-day-2027-01-22'),
     ],
   },
 

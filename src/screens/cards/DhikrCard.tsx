@@ -41,7 +41,7 @@ export const DhikrCard = memo(function DhikrCard({ dhikr, isCurrent, onReachTarg
   const openMulk = unlessDragged(() => navigation.navigate('Reader', { context: 'mulk' }));
 
   return (
-    <Card style={styles.card} {...touchWatchers}>
+    <Card style={[styles.card, !dhikr.source && styles.withoutSource]} {...touchWatchers}>
       <CardBody
         testID={isCurrent ? 'dhikr-card' : undefined}
         onPress={isMulk ? openMulk : count}
@@ -84,4 +84,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.page,
     overflow: 'hidden',
   },
+  withoutSource: { paddingBottom: space.m },
 });
