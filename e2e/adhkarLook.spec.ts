@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { builtInAdhkar } from '../src/content/adhkar/catalogue';
 import { BUILT_IN_CATEGORY_IDS } from '../src/content/categories';
-import { expectCard, openAdhkar } from './adhkarSteps';
+import { expectCard, openAdhkar, tapCard } from './adhkarSteps';
 import { shown, tap } from './controls';
 
 test.use({ viewport: { width: 320, height: 568 } });
@@ -65,6 +65,19 @@ test('a card keeps every letter through all the text sizes', async ({ page }) =>
     expect(await shown(page, 'dhikr-scroll').evaluate(clippedWords)).toEqual([]);
   }
   await expect(shown(page, 'text-larger')).toBeDisabled();
+});
+
+test('on a phone turned sideways, the text has the height of the card and a tap counts', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openAdhkar(page);
+  await tap(page, 'category-morning');
+  await expectCard(page, 1);
+  await expect
+    .poll(async () => (await shown(page, 'dhikr-scroll').boundingBox())?.height)
+    .toBeGreaterThan(150);
+  await expect(shown(page, 'dhikr-counter')).toBeInViewport({ ratio: 1 });
+  await tapCard(page);
+  await expectCard(page, 2);
 });
 
 test("the editor's field and save button stay in the room that a keyboard leaves", async ({ page }) => {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { layout } from '../../components/layout';
@@ -10,7 +10,7 @@ import { useLongText } from './useLongText';
 
 interface Props {
   readonly children: ReactNode;
-  /** These two stay in view under the text. */
+  /** These two stay in view while the text scrolls. */
   readonly star: ReactNode;
   readonly besideStar: ReactNode;
   readonly onPress: () => void;
@@ -20,13 +20,23 @@ interface Props {
 /** A screen reader passes through to the words, and counts on the star. */
 const forFingersOnly = { accessible: false, tabIndex: -1 } as const;
 
+/** On a phone turned sideways, a star under the text would leave room for one line. */
+const LEAST_HEIGHT_TO_STACK = 480;
+
 /** The part of the card that takes taps. A long text scrolls inside it. */
 export function CardBody({ children, star, besideStar, onPress, testID }: Props): ReactElement {
   const { t } = useLanguage();
   const styles = useStyles();
   const { scroller, watchers, hiddenPart, showHiddenPart } = useLongText();
+  const { width, height } = useWindowDimensions();
+  const isSideways = height < LEAST_HEIGHT_TO_STACK && width > height;
   return (
-    <Pressable {...forFingersOnly} testID={testID} style={styles.body} onPress={onPress}>
+    <Pressable
+      {...forFingersOnly}
+      testID={testID}
+      style={[styles.body, isSideways && styles.sideBySide]}
+      onPress={onPress}
+    >
       <ScrollView
         ref={scroller}
         testID="dhikr-scroll"
@@ -40,7 +50,7 @@ export function CardBody({ children, star, besideStar, onPress, testID }: Props)
           {children}
         </Pressable>
       </ScrollView>
-      <View style={[styles.footer, hiddenPart === 'below' && styles.cutsText]}>
+      <View style={isSideways ? styles.aside : [styles.footer, hiddenPart === 'below' && styles.cutsText]}>
         <View style={styles.side}>{besideStar}</View>
         {star}
         <View style={styles.side}>
@@ -61,9 +71,11 @@ export function CardBody({ children, star, besideStar, onPress, testID }: Props)
 
 const useStyles = themedStyles((surface) => ({
   body: { flex: 1, userSelect: 'none' },
+  sideBySide: { flexDirection: 'row' },
   content: { flexGrow: 1 },
   words: { flexGrow: 1, justifyContent: 'center', gap: space.s, padding: space.m },
   footer: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: surface.background },
+  aside: { flexDirection: 'row', alignItems: 'center', width: 270 },
   cutsText: { borderTopColor: surface.divider },
   side: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -53,7 +53,7 @@ export function Figures(): ReactElement {
                 {current.value}
               </AppText>
             </StarBadge>
-            <AppText type="caption" maxScale={1.3} centred>
+            <AppText type="caption" maxScale={1.2} centred>
               {current.title}
             </AppText>
           </Tappable>
@@ -109,7 +109,7 @@ const useStyles = themedStyles((surface, palette) => ({
   starTile: {
     flex: 1,
     alignItems: 'center',
-    paddingVertical: space.xs,
+    padding: space.xs,
     borderRadius: radius.card,
     backgroundColor: palette.card.background,
   },
