@@ -10,11 +10,11 @@ import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
 import { useLanguage } from '../../language/LanguageProvider';
 import { shiftDay } from '../../rules/days';
-import { useAppDispatch, useAppSelector, useToday } from '../../state/hooks';
+import { useAppDispatch, useToday } from '../../state/hooks';
 import { dismissReminder } from '../../state/wirdActions';
-import { selectRemindsOfYesterday } from '../../state/wirdDay';
 import { space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
+import { useReminder } from './useReminder';
 
 export function MissedLogBanner(): ReactElement | null {
   const { t } = useLanguage();
@@ -22,7 +22,7 @@ export function MissedLogBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const today = useToday();
-  if (!useAppSelector(selectRemindsOfYesterday)) return null;
+  if (!useReminder()) return null;
   return (
     <Card style={styles.banner}>
       <Row>

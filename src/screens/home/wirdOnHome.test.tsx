@@ -17,11 +17,12 @@ test('acceptance 9: the banner shows for an unlogged yesterday, and once dismiss
   expect(banner()).toBeOnTheScreen();
 });
 
-test('there is no banner without a plan, and a first plan needs no restart to bring it', async () => {
+test('there is no banner until the app is opened or resumed with a plan', async () => {
   await launch();
   expect(banner()).toBeNull();
   await tap('home-set-up-wird');
   await tap('plan-save');
+  expect(banner()).toBeNull();
   await leaveApp();
   await resumeApp();
   expect(banner()).toBeOnTheScreen();
