@@ -24,9 +24,9 @@ export async function openWithLook(
 }
 
 function leave(page: Page, { kind }: Stop, { back }: Look) {
+  if (back === 'browser') return page.goBack();
   // Escape reaches the same handler as Android's back button.
-  if (kind === 'dialog') return page.keyboard.press('Escape');
-  return back === 'browser' ? page.goBack() : tap(page, 'back');
+  return kind === 'dialog' ? page.keyboard.press('Escape') : tap(page, 'back');
 }
 
 /** Visits the stops in order, and fails unless Back leads from each screen and dialog to where it was opened. */

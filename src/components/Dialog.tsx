@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,13 +14,12 @@ interface Props {
   readonly actions: ReactNode;
 }
 
-/** Open for as long as it is rendered and its screen is in view. */
+/** Open for as long as it is rendered. */
 export function Dialog({ title, onClose, children, actions }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Modal
-      visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

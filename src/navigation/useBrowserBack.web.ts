@@ -16,8 +16,11 @@ export const useBrowserBack: typeof Phone.useBrowserBack = (navigation) => {
     const goBack = (): void => {
       if (history.state === INSIDE_APP) return;
       if (!navigation.canGoBack()) return history.back();
-      navigation.goBack();
-      // A form with unsaved changes may have refused to leave.
+      // A dialog takes Escape as Android's Back.
+      if (document.querySelector('[aria-modal]'))
+        document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
+      else navigation.goBack();
+      // The screen may still be there: a dialog closed, or a form with unsaved changes refused to leave.
       keepSpareEntry();
     };
     const stopListening = navigation.addListener('state', keepSpareEntry);
