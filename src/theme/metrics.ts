@@ -6,3 +6,6 @@ export const TOUCH_TARGET = 44;
 
 /** On a tablet, content keeps to a column this wide. */
 export const COLUMN_WIDTH = 640;
+
+/** A window lower than this, as on a phone turned sideways, gets a flatter layout. */
+export const SHORT_WINDOW = 480;

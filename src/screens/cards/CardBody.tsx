@@ -4,7 +4,7 @@ import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { layout } from '../../components/layout';
 import { useLanguage } from '../../language/LanguageProvider';
-import { space } from '../../theme/metrics';
+import { SHORT_WINDOW, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/theme';
 import { useLongText } from './useLongText';
 
@@ -20,16 +20,14 @@ interface Props {
 /** A screen reader passes through to the words, and counts on the star. */
 const forFingersOnly = { accessible: false, tabIndex: -1 } as const;
 
-/** On a phone turned sideways, a star under the text would leave room for one line. */
-const LEAST_HEIGHT_TO_STACK = 480;
-
 /** The part of the card that takes taps. A long text scrolls inside it. */
 export function CardBody({ children, star, besideStar, onPress, testID }: Props): ReactElement {
   const { t } = useLanguage();
   const styles = useStyles();
   const { scroller, watchers, hiddenPart, showHiddenPart } = useLongText();
   const { width, height } = useWindowDimensions();
-  const isSideways = height < LEAST_HEIGHT_TO_STACK && width > height;
+  // A star under the text would then leave room for one line.
+  const isSideways = height < SHORT_WINDOW && width > height;
   return (
     <Pressable
       {...forFingersOnly}

@@ -14,12 +14,10 @@ import { type Calculation, PRAYERS } from '../../rules/prayer/settings';
 import { nextTime } from '../../rules/prayer/times';
 import { useAppSelector } from '../../state/hooks';
 import { selectCalculation, selectPlace } from '../../state/prayerSettings';
-import { space } from '../../theme/metrics';
+import { SHORT_WINDOW, space } from '../../theme/metrics';
 
 /** The header does not scroll, so its text grows only this far. */
 const MAX_SCALE = 1.3;
-/** Below this height, as on a phone turned sideways, one line leaves room for the cards. */
-const SHORT_WINDOW = 480;
 
 function Countdown({
   calculation,
@@ -34,6 +32,7 @@ function Countdown({
   const { name, at, estimated } = nextTime(calculation, now, PRAYERS);
   const prayer = `${t(`prayer.names.${name}`)} ${format.time(at)}`;
   const countdown = countdownText(language, at, now) + (estimated ? ` (${t('prayer.estimated')})` : '');
+  // One line leaves room for the cards.
   if (useWindowDimensions().height < SHORT_WINDOW) {
     return <AppText maxScale={MAX_SCALE} centred>{`${prayer}، ${countdown}`}</AppText>;
   }
