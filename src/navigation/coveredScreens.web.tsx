@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type * as Phone from './coveredScreens';
 
@@ -11,9 +11,12 @@ function HiddenWhileCovered({ children }: { readonly children: ReactElement }): 
   return <View style={useIsFocused() ? styles.shown : styles.hidden}>{children}</View>;
 }
 
-/** A covered screen keeps its layout, out of reach of the keyboard. */
+/** A covered screen keeps its layout, out of reach of the keyboard, and is not restyled until it is shown. */
 export const screenLayout: typeof Phone.screenLayout = ({ children }) => (
   <HiddenWhileCovered>{children}</HiddenWhileCovered>
 );
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { flex: 1, visibility: 'hidden' } });
+const styles = StyleSheet.create({
+  shown: { flex: 1 },
+  hidden: { flex: 1, contentVisibility: 'hidden' } as ViewStyle,
+});

@@ -7,7 +7,7 @@ export interface Installation {
   readonly now?: string;
 }
 
-export async function installApp(page: Page, stored: Record<string, string>): Promise<void> {
+async function installApp(page: Page, stored: Record<string, string>): Promise<void> {
   await page.addInitScript((items) => {
     // A reload must find what the app wrote, not the seed again.
     if (sessionStorage.getItem('installed')) return;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -17,7 +17,8 @@ export function WayBack(): ReactElement | null {
   const { t } = language;
   const styles = useStyles();
   const openPage = useOpenPage();
-  const leftPages = useAppSelector(selectLeftPages);
+  // A jump changes these, and the Reader that it opens is drawn first.
+  const leftPages = useDeferredValue(useAppSelector(selectLeftPages));
   if (leftPages.length === 0) return null;
   return (
     <View style={styles.offers} testID="way-back">
