@@ -1,7 +1,6 @@
 import { expect, test } from '@playwright/test';
 
 import { completeDays, withPlan } from '../test/wird';
-import { openApp } from '../tools/browser/openApp';
 import { shown, tap } from './controls';
 import { accessFaults, layoutFaults, watchForFaults } from './tour/faults';
 import { ROUTES } from './tour/stops';
