@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { type CalendarName, dateIn, type Month, otherCalendar } from '../rules/calendars';
-import { type Day, daysBetween, weekdayOf } from '../rules/days';
+import { type DateParts, type Day, daysBetween, weekdayOf } from '../rules/days';
 import { inNumerals, type Numerals } from './numerals';
 import { dates } from './strings/common';
 
@@ -42,6 +42,9 @@ const LEFT_TO_RIGHT_MARK = '\u200E';
 
 export function createFormatter(numerals: Numerals, t: TFunction): Formatter {
   const digits = (value: number | string): string => inNumerals(numerals, value);
+  // After a day's number the month is in the genitive.
+  const dayInMonth = (calendar: CalendarName, date: DateParts): string =>
+    `${digits(date.dayOfMonth)} ${format.monthName({ calendar, ...date }).replace(/^ذو/, 'ذي')}`;
 
   const format: Formatter = {
     // The mark keeps a minus sign beside its digits in right-to-left text.
@@ -58,13 +61,11 @@ export function createFormatter(numerals: Numerals, t: TFunction): Formatter {
     shortWeekday: (weekday) => dates.shortWeekdays[weekday] ?? '',
     monthName: ({ calendar, month }) => dates[calendar][month - 1] ?? '',
     month: (month) => `${format.monthName(month)} ${digits(month.year)}`,
-    dayAndMonth: (day, calendar = 'gregorian') => {
+    dayAndMonth: (day, calendar = 'gregorian') => dayInMonth(calendar, dateIn(calendar, day)),
+    date: (day, calendar = 'gregorian') => {
       const date = dateIn(calendar, day);
-      // After a day's number the month is in the genitive.
-      return `${digits(date.dayOfMonth)} ${format.monthName({ calendar, ...date }).replace(/^ذو/, 'ذي')}`;
+      return `${dayInMonth(calendar, date)} ${digits(date.year)}`;
     },
-    date: (day, calendar = 'gregorian') =>
-      `${format.dayAndMonth(day, calendar)} ${digits(dateIn(calendar, day).year)}`,
     bothDates: (day, calendar = 'gregorian') =>
       `${format.date(day, calendar)} (${format.date(day, otherCalendar(calendar))})`,
     namedDay: (day, today) => {

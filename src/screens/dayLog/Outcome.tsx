@@ -5,7 +5,7 @@ import { layout } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { StatusMark } from '../../components/StatusMark';
 import { useLanguage } from '../../language/LanguageProvider';
-import { pagesAndCategories } from '../../language/wirdPhrases';
+import { pagesAnd, pagesAndCategories } from '../../language/wirdPhrases';
 import { type Effort, statusOf } from '../../rules/wird/logs';
 import type { Portion } from '../../rules/wird/plans';
 import { remainderOf } from '../../rules/wird/proposals';
@@ -21,15 +21,12 @@ const MOST_NAMED = 2;
 /** The status that saving would give, and what remains. */
 export function Outcome({ effort, portion }: Props): ReactElement {
   const language = useLanguage();
-  const { t, format } = language;
+  const { t } = language;
   const status = statusOf(effort, portion);
   const { pages, categoryIds } = remainderOf(effort, portion);
   const rest =
     categoryIds.length > MOST_NAMED
-      ? format.list([
-          ...(pages > 0 ? [format.count('pages', pages)] : []),
-          t('wird.log.manyCategories', { number: categoryIds.length }),
-        ])
+      ? pagesAnd(language, pages, [t('wird.log.manyCategories', { number: categoryIds.length })])
       : pagesAndCategories(language, pages, categoryIds);
   return (
     <Row centred>
